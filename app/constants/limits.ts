@@ -1,0 +1,17 @@
+/** Text limits count Unicode code points. */
+export const MAX_TITLE_LENGTH = 60;
+export const MAX_CAPTION_LENGTH = 60;
+export const MAX_PAGE_TEXT_LENGTH = 500;
+export const MAX_NAME_LENGTH = 60;
+
+export const MIN_STEPS_PER_SCREEN = 2;
+export const MAX_STEPS_PER_SCREEN = 6;
+export const MIN_OPTION_COUNT = 2;
+export const MAX_OPTION_COUNT = 6;
+/** The most steps in a schedule, and the most pages in a story. */
+export const MAX_ENTRY_COUNT = 100;
+
+export const MAX_RECORDING_MS = 60_000;
+export const MAX_TIMER_SEC = 24 * 60 * 60 - 1;
+
+export const PREVIEW_IMAGE_COUNT = 4;

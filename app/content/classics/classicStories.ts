@@ -1,0 +1,3 @@
+import type {Story} from '../../domain/records';
+
+export const CLASSIC_STORIES: Story[] = [];

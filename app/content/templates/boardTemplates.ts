@@ -1,0 +1,3 @@
+import type {ChoiceBoard} from '../../domain/records';
+
+export const BOARD_TEMPLATES: ChoiceBoard[] = [];

@@ -1,0 +1,3 @@
+import type {Schedule} from '../../domain/records';
+
+export const SCHEDULE_TEMPLATES: Schedule[] = [];

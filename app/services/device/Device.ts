@@ -1,0 +1,48 @@
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  /** Epoch milliseconds. */
+  now(): number;
+}
+
+export interface Ids {
+  /** A random UUID. */
+  createId(): string;
+}
+
+export interface Hashing {
+  /** The digest of the UTF-8 bytes of `text`, in lowercase hexadecimal. */
+  computeSha256(text: string): Promise<string>;
+}
+
+/** Does nothing on a device without a vibration motor. */
+export interface Haptics {
+  playTap(): void;
+  /** The vibration at the end of a timer. */
+  playAlert(): void;
+}
+
+export interface KeepAwake {
+  /** Keeps the screen on until every returned release function has been called. */
+  acquireLock(): () => void;
+}
+
+export interface Network {
+  isOnline(): Promise<boolean>;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+/** A system prompt or the app switcher over the app still counts as foreground. */
+export interface AppState {
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface Locale {
+  /** An ISO 3166-1 code, such as `US`, or null when the device has none. */
+  getRegionCode(): string | null;
+}
+
+export interface SplashScreen {
+  hide(): void;
+}

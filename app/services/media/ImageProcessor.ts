@@ -1,0 +1,30 @@
+import type {MediaSource} from './MediaSource';
+
+/** WebP keeps the transparency of drawings and compresses photos well. */
+export const IMAGE_FILE_EXTENSION = 'webp';
+
+export interface EncodeImageOptions {
+  /** The longest edge of the output, in pixels. Smaller images keep their size. */
+  maxEdge: number;
+  /** Clockwise, applied after the EXIF orientation. */
+  rotationDegrees?: 90 | 180 | 270;
+}
+
+/**
+ * Every output is an upright WebP image without metadata. Each method rejects
+ * when its source cannot be decoded, and then writes no file.
+ */
+export interface ImageProcessor {
+  encodeImage(
+    source: MediaSource,
+    destinationPath: string,
+    options: EncodeImageOptions,
+  ): Promise<void>;
+  createDataUri(source: MediaSource, maxEdge: number): Promise<string>;
+  /** Writes the first frame of the video to `destinationPath`. */
+  createVideoPoster(
+    videoUri: string,
+    destinationPath: string,
+    maxEdge: number,
+  ): Promise<void>;
+}

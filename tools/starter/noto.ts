@@ -1,0 +1,24 @@
+import {readFileSync} from 'node:fs';
+
+interface IconSet {
+  icons: Record<string, {body: string} | undefined>;
+  width: number;
+  height: number;
+}
+
+export const NOTO_ATTRIBUTION = 'Noto Emoji by Google, Apache 2.0';
+
+// An import would make tsc infer a type for 25 MB of JSON.
+const iconSet: IconSet = JSON.parse(
+  readFileSync(require.resolve('@iconify-json/noto/icons.json'), 'utf8'),
+);
+
+export function readNotoSvg(iconName: string): Buffer {
+  const icon = iconSet.icons[iconName];
+  if (!icon) {
+    throw new Error(`@iconify-json/noto has no icon named "${iconName}".`);
+  }
+  return Buffer.from(
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${iconSet.width} ${iconSet.height}">${icon.body}</svg>`,
+  );
+}

@@ -60,8 +60,12 @@ export class FakeFileStore implements FileStore {
   }
 
   async openReader(path: string): Promise<ChunkReader> {
-    let remainingBytes = this.getContent(path);
+    const bytes = this.getContent(path);
+    let remainingBytes = bytes;
     return {
+      seekTo: offset => {
+        remainingBytes = bytes.subarray(offset);
+      },
       readChunk: async maxByteCount => {
         const chunk = remainingBytes.slice(0, maxByteCount);
         remainingBytes = remainingBytes.subarray(maxByteCount);

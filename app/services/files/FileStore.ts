@@ -5,6 +5,8 @@
 export const TEMPORARY_DIRECTORY = 'tmp';
 
 export interface ChunkReader {
+  /** Sets the byte offset of the next `readChunk`. */
+  seekTo(offset: number): void;
   /** Resolves with at most `maxByteCount` bytes, or null at the end of the file. */
   readChunk(maxByteCount: number): Promise<Uint8Array | null>;
   close(): Promise<void>;

@@ -1,0 +1,25 @@
+// Metro resolves an imported asset to its id in the asset registry.
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.mp4' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

@@ -9,7 +9,6 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import {format, resolveConfig} from 'prettier';
-import {encodeWebp, IMAGE_EDGE} from './encodeWebp';
 import {assertUniqueIds} from './imageSource';
 import {listStarterSources} from './starterSources';
 
@@ -53,8 +52,8 @@ async function buildStarterLibrary(): Promise<void> {
 
   const files = new Map(
     await Promise.all(
-      sources.map(async ({entry, readOriginal}) => {
-        const webp = await encodeWebp(readOriginal(), IMAGE_EDGE);
+      sources.map(async ({entry, renderWebp}) => {
+        const webp = await renderWebp();
         return [`${entry.id}.webp`, webp] as const;
       }),
     ),

@@ -24,7 +24,7 @@ const CACHE_DIRECTORY = path.join(
  */
 export async function encodeWebp(
   original: Buffer,
-  edge: number,
+  edge = IMAGE_EDGE,
 ): Promise<Buffer> {
   const cacheKey = createHash('sha256')
     .update(JSON.stringify([edge, WEBP_OPTIONS, sharp.versions]))

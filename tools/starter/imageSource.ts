@@ -1,10 +1,9 @@
 import type {ImageEntry} from '../../app/domain/images';
 
-/** An index entry with the original that its WebP files are made from. */
+/** An index entry and the means to produce its image file. */
 export interface ImageSource {
   entry: ImageEntry;
-  /** Returns an SVG document or an encoded photo. */
-  readOriginal(): Buffer;
+  renderWebp(): Promise<Buffer>;
 }
 
 /** Returns `name` as a lowercase ASCII slug: "Piñata (toy)" is "pinata-toy". */

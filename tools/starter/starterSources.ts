@@ -1,7 +1,9 @@
 import path from 'node:path';
 import type {Illustration} from '../illustrations/illustration';
 import {illustrations} from '../illustrations/index';
+import {listPhotoSources} from '../photos/photos';
 import {storyScenes} from '../storyScenes/index';
+import {encodeWebp} from './encodeWebp';
 import {createSlug, type ImageSource} from './imageSource';
 import {NOTO_ATTRIBUTION, readNotoSvg} from './noto';
 import {readTable, splitList} from './readTable';
@@ -24,7 +26,7 @@ function createIllustrationSource(illustration: Illustration): ImageSource {
       kind: 'illustration',
       attribution: null,
     },
-    readOriginal: () => Buffer.from(illustration.renderSvg()),
+    renderWebp: () => encodeWebp(Buffer.from(illustration.renderSvg())),
   };
 }
 
@@ -38,7 +40,7 @@ function createSymbolSource(row: (typeof symbolRows)[number]): ImageSource {
       kind: 'illustration',
       attribution: NOTO_ATTRIBUTION,
     },
-    readOriginal: () => readNotoSvg(row.icon),
+    renderWebp: () => encodeWebp(readNotoSvg(row.icon)),
   };
 }
 
@@ -51,5 +53,6 @@ export function listStarterSources(): ImageSource[] {
       .map(createSymbolSource)
       .filter(({entry}) => !illustrationIds.has(entry.id)),
     ...storyScenes.map(createIllustrationSource),
+    ...listPhotoSources('starter'),
   ];
 }

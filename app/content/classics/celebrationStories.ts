@@ -43,7 +43,7 @@ export const CELEBRATION_STORIES = [
     ],
     [
       'thanks-for-helping',
-      'My grown-up said, “Thank you for helping.” People often feel glad when someone helps them.',
+      'My grown-up said, “Thanks for helping.” People often feel glad when someone helps them.',
     ],
     [
       'family-dinner',

@@ -1,5 +1,11 @@
 import type {PlaybackEndReason, PlaybackListener} from './AudioPlayer';
 
+export interface Playback {
+  isActive(): boolean;
+  /** Does nothing once the playback has ended. */
+  end(reason: PlaybackEndReason): void;
+}
+
 /** Tracks the current playback, so that each listener gets exactly one `onEnd`. */
 export class PlaybackTracker {
   private current: {listener: PlaybackListener} | null = null;
@@ -8,26 +14,24 @@ export class PlaybackTracker {
     return this.current !== null;
   }
 
-  /**
-   * Ends the current playback as `stopped` and starts another. The returned
-   * function ends the new playback, and does nothing once that has ended.
-   */
-  startPlayback(
-    listener: PlaybackListener = {},
-  ): (reason: PlaybackEndReason) => void {
+  /** Ends the current playback as `stopped` and starts another. */
+  startPlayback(listener: PlaybackListener = {}): Playback {
     this.endPlayback('stopped');
-    const playback = {listener};
-    this.current = playback;
-    return reason => {
-      if (this.current === playback) {
-        this.endPlayback(reason);
-      }
+    const entry = {listener};
+    this.current = entry;
+    return {
+      isActive: () => this.current === entry,
+      end: reason => {
+        if (this.current === entry) {
+          this.endPlayback(reason);
+        }
+      },
     };
   }
 
   endPlayback(reason: PlaybackEndReason): void {
-    const playback = this.current;
+    const entry = this.current;
     this.current = null;
-    playback?.listener.onEnd?.(reason);
+    entry?.listener.onEnd?.(reason);
   }
 }

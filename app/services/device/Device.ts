@@ -32,7 +32,7 @@ export interface Network {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-/** A system prompt or the app switcher over the app still counts as foreground. */
+/** A system prompt over the app counts as foreground on iOS, and as background on Android. */
 export interface AppState {
   isForeground(): boolean;
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;

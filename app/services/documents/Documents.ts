@@ -1,7 +1,10 @@
 import type {PickedFile} from '../media/MediaPicker';
 
 export interface PdfRequest {
-  /** Images must be data URIs. Set the margins in CSS. */
+  /**
+   * Images must be data URIs. Set `@page {margin: 0}` and use padding, because
+   * iOS and Android treat page margins differently.
+   */
   html: string;
   /** In points, at 72 to the inch. */
   pageSize: {width: number; height: number};

@@ -3,6 +3,9 @@ import type {MediaSource} from './MediaSource';
 /** WebP keeps the transparency of drawings and compresses photos well. */
 export const IMAGE_FILE_EXTENSION = 'webp';
 
+/** The encoder's quality setting, from 0 to 1. */
+export const IMAGE_QUALITY = 0.85;
+
 export interface EncodeImageOptions {
   /** The longest edge of the output, in pixels. Smaller images keep their size. */
   maxEdge: number;

@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import * as SplashScreen from 'expo-splash-screen';
+import {resolveServerUrl} from '../config/serverUrl';
+import {AudioSession} from './audio/AudioSession';
+import {createPhoneAudioPlayer} from './audio/phoneAudioPlayer';
+import {createPhoneMicrophone} from './audio/phoneMicrophone';
+import {createPhoneSpectrogramMicrophone} from './audio/phoneSpectrogramMicrophone';
+import {createPhoneSpeech} from './audio/phoneSpeech';
+import {
+  phoneAppState,
+  phoneClock,
+  phoneHaptics,
+  phoneHashing,
+  phoneIds,
+  phoneKeepAwake,
+  phoneLocale,
+  phoneNetwork,
+} from './device/phoneDevice';
+import {
+  phoneDocumentPicker,
+  phonePrinter,
+  phoneSharing,
+} from './documents/phoneDocuments';
+import {phoneFileStore} from './files/phoneFileStore';
+import {phoneImageProcessor} from './media/phoneImageProcessor';
+import {phoneMediaPicker} from './media/phoneMediaPicker';
+import {createPhoneTimerNotifications} from './notifications/phoneTimerNotifications';
+import {phonePermissions} from './permissions/phonePermissions';
+import type {Services} from './Services';
+import {phoneSqlite} from './sqlite/phoneSqlite';
+import {phoneSecrets} from './storage/phoneSecrets';
+import {createPhoneTransfers} from './transfers/phoneTransfers';
+import {createVideoPlayerComponent} from './video/createVideoPlayerComponent';
+
+/** Call once, before the first render. The splash screen stays until `App` hides it. */
+export function createPhoneServices(): Services {
+  void SplashScreen.preventAutoHideAsync();
+
+  const audioSession = new AudioSession();
+  audioSession.restorePlaybackMode();
+
+  return {
+    serverUrl: resolveServerUrl(
+      process.env.EXPO_PUBLIC_SERVER_URL,
+      __DEV__ ? Constants.expoConfig?.hostUri : undefined,
+    ),
+    clock: phoneClock,
+    ids: phoneIds,
+    hashing: phoneHashing,
+
+    sqlite: phoneSqlite,
+    preferences: AsyncStorage,
+    secrets: phoneSecrets,
+    files: phoneFileStore,
+    transfers: createPhoneTransfers(phoneFileStore, phoneIds),
+
+    permissions: phonePermissions,
+    mediaPicker: phoneMediaPicker,
+    imageProcessor: phoneImageProcessor,
+    audioPlayer: createPhoneAudioPlayer(
+      audioSession,
+      require('../../assets/sounds/click.wav'),
+    ),
+    microphone: createPhoneMicrophone(audioSession),
+    spectrogramMicrophone: createPhoneSpectrogramMicrophone(audioSession),
+    speech: createPhoneSpeech(audioSession),
+    VideoPlayer: createVideoPlayerComponent(audioSession),
+
+    notifications: createPhoneTimerNotifications(),
+    haptics: phoneHaptics,
+    keepAwake: phoneKeepAwake,
+    printer: phonePrinter,
+    sharing: phoneSharing,
+    documentPicker: phoneDocumentPicker,
+    network: phoneNetwork,
+    appState: phoneAppState,
+    locale: phoneLocale,
+    splashScreen: {hide: () => SplashScreen.hide()},
+  };
+}

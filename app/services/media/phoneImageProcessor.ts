@@ -1,0 +1,70 @@
+import {File} from 'expo-file-system';
+import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
+import {createVideoPlayer, type VideoThumbnail} from 'expo-video';
+import {translateDiskFullError} from '../files/DiskFullError';
+import {moveUriToPath, phoneFileStore} from '../files/phoneFileStore';
+import {
+  IMAGE_QUALITY,
+  type EncodeImageOptions,
+  type ImageProcessor,
+} from './ImageProcessor';
+import type {MediaSource} from './MediaSource';
+
+/** Resolves with the URI of a new WebP file in the cache directory. */
+async function encodeToCache(
+  source: MediaSource | VideoThumbnail,
+  {maxEdge, rotationDegrees}: EncodeImageOptions,
+): Promise<string> {
+  const input =
+    typeof source === 'number'
+      ? await phoneFileStore.resolveAssetUri(source)
+      : source;
+  // Bounds given here apply while decoding, so a 12 MP photo never fills memory.
+  const context = ImageManipulator.manipulate(input, {
+    maxWidth: maxEdge,
+    maxHeight: maxEdge,
+  });
+  try {
+    if (rotationDegrees) {
+      context.rotate(rotationDegrees);
+    }
+    const image = await context.renderAsync();
+    const {uri} = await translateDiskFullError(() =>
+      image.saveAsync({format: SaveFormat.WEBP, compress: IMAGE_QUALITY}),
+    ).finally(() => image.release());
+    return uri;
+  } finally {
+    context.release();
+  }
+}
+
+export const phoneImageProcessor: ImageProcessor = {
+  async encodeImage(source, destinationPath, options) {
+    await moveUriToPath(await encodeToCache(source, options), destinationPath);
+  },
+
+  async createDataUri(source, maxEdge) {
+    const file = new File(await encodeToCache(source, {maxEdge}));
+    const base64 = await file.base64();
+    file.delete();
+    return `data:image/webp;base64,${base64}`;
+  },
+
+  async createVideoPoster(videoUri, destinationPath, maxEdge) {
+    const player = createVideoPlayer(null);
+    try {
+      // The constructor loads in the background, which cannot be awaited.
+      await player.replaceAsync(videoUri);
+      const [frame] = await player.generateThumbnailsAsync([0]);
+      if (!frame) {
+        throw new Error(`The video at ${videoUri} has no frame`);
+      }
+      const uri = await encodeToCache(frame, {maxEdge}).finally(() =>
+        frame.release(),
+      );
+      await moveUriToPath(uri, destinationPath);
+    } finally {
+      player.release();
+    }
+  },
+};

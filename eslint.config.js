@@ -37,7 +37,7 @@ const matchLayers = layers => layers.map(name => `app/${name}/**/*.{ts,tsx}`);
 
 module.exports = defineConfig([
   globalIgnores([
-    '**/dist/',
+    '**/dist*/',
     '**/.expo/',
     'android/',
     'ios/',
@@ -60,6 +60,13 @@ module.exports = defineConfig([
   },
   {files: ['**/*.js'], languageOptions: {globals: globals.node}},
   {files: ['test/**'], languageOptions: {globals: globals.jest}},
+  {
+    // Playwright requires a fixture to destructure its first parameter, even when it is empty.
+    files: ['test/e2e/**'],
+    rules: {
+      'no-empty-pattern': ['error', {allowObjectPatternsAsParameters: true}],
+    },
+  },
 
   restrictImports(['index.ts', 'app/**/*.{ts,tsx}']),
   restrictImports(matchLayers(UI_LAYERS), forbidLayers(['screens'])),

@@ -20,7 +20,6 @@ const matchPackagesExcept = names => `/node_modules/(?!${names.join('|')})`;
 
 const sharedOptions = {
   roots: ['app', 'dev', 'test', 'tools'].map(name => `<rootDir>/${name}`),
-  modulePathIgnorePatterns: ['<rootDir>/dev/dist/'],
 };
 
 /** Code without React Native: it starts in a fraction of the other project's time. */
@@ -28,8 +27,7 @@ const nodeProject = {
   ...sharedOptions,
   displayName: 'node',
   testEnvironment: 'node',
-  testMatch: ['<rootDir>/test/**/*.test.ts'],
-  testPathIgnorePatterns: ['<rootDir>/test/services/'],
+  testMatch: ['**/test/**/*.test.ts', '!**/test/services/**'],
   transform: {
     [ASSET_PATTERN]: assetTransformer,
     '\\.[jt]s$': [

@@ -7,6 +7,8 @@ export type Scenario = (
 
 type ScenarioModule = {scenarios?: Record<string, Scenario>};
 
+const PREFERENCES_KEY = 'preferences';
+
 const scenarioModules = require.context(
   '.',
   false,
@@ -27,23 +29,44 @@ function getScenario(name: string): Scenario {
   return matches[0];
 }
 
+async function mergePreferences({preferences}: Services, changesJson: string) {
+  const storedJson = (await preferences.getItem(PREFERENCES_KEY)) ?? '{}';
+  await preferences.setItem(
+    PREFERENCES_KEY,
+    JSON.stringify({...JSON.parse(storedJson), ...JSON.parse(changesJson)}),
+  );
+}
+
+/** Removes a parameter from the address, so that a reload relaunches without applying it again. */
+function consumeParameter(name: string): string | null {
+  const url = new URL(window.location.href);
+  const value = url.searchParams.get(name);
+  url.searchParams.delete(name);
+  window.history.replaceState(null, '', url);
+  return value;
+}
+
 /**
- * Runs, in order, the scenarios that `?scenario=a,b` names. Each file in this directory
- * contributes its own through `export const scenarios`.
+ * Applies the parameters of the preview's URL:
+ * - `serverUrl` replaces the server's address.
+ * - `scenario=a,b` runs those scenarios in order. Each file in this directory contributes its
+ *   own through `export const scenarios`.
+ * - `preferences` is a JSON object to merge into the stored preferences.
  */
 export async function prepareScenario(services: Services): Promise<Services> {
-  const url = new URL(window.location.href);
-  const names =
-    url.searchParams.get('scenario')?.split(',').filter(Boolean) ?? [];
+  const serverUrl = new URLSearchParams(window.location.search).get(
+    'serverUrl',
+  );
+  let preparedServices = serverUrl ? {...services, serverUrl} : services;
 
-  // A reload then acts as a relaunch: it keeps the seeded data and does not seed it again.
-  url.searchParams.delete('scenario');
-  window.history.replaceState(null, '', url);
-
-  let preparedServices = services;
-  for (const name of names) {
+  for (const name of consumeParameter('scenario')?.split(',') ?? []) {
     const replacements = await getScenario(name)(preparedServices);
     preparedServices = {...preparedServices, ...replacements};
+  }
+
+  const preferencesJson = consumeParameter('preferences');
+  if (preferencesJson) {
+    await mergePreferences(preparedServices, preferencesJson);
   }
   return preparedServices;
 }

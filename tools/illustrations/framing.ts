@@ -1,0 +1,83 @@
+/** The three layouts of an illustration: a cutout, a vignette and a close-up. */
+import {
+  clipGroup,
+  createDocument,
+  createEllipsePath,
+  createRectPath,
+  fillPath,
+  placeGroup,
+  type Markup,
+} from '../rig/svg';
+import {ILLUSTRATION_SIZE} from './illustration';
+
+/** The square of the drawing that the picture shows: its center and the length of its side. */
+export interface Frame {
+  x: number;
+  y: number;
+  size: number;
+}
+
+/** Frames of a child whose hips are at the origin. */
+export const PORTRAIT_FRAME: Frame = {x: 0, y: -168, size: 290};
+export const WAIST_UP_FRAME: Frame = {x: 0, y: -142, size: 336};
+export const TABLE_FRAME: Frame = {x: 0, y: -116, size: 380};
+export const ADULT_PORTRAIT_FRAME: Frame = {x: 0, y: -218, size: 290};
+export const ADULT_WAIST_UP_FRAME: Frame = {x: 0, y: -184, size: 350};
+const CLOSE_UP_FRAME: Frame = {x: 0, y: 0, size: 360};
+
+export const BACKDROPS = {
+  blue: '#d4ecfb',
+  green: '#daf2d6',
+  yellow: '#fff0c2',
+  orange: '#ffe2c7',
+  red: '#ffd9d6',
+  purple: '#e8e0fa',
+  night: '#46548c',
+} as const;
+
+const DISC_RADIUS_RATIO = 0.49;
+
+function createDiscPath({x, y, size}: Frame): string {
+  return createEllipsePath(x, y, size * DISC_RADIUS_RATIO);
+}
+
+/** Renders `content` alone, like an emoji. */
+export function renderCutout(
+  {x, y, size}: Frame,
+  ...content: Markup[]
+): string {
+  const center = ILLUSTRATION_SIZE / 2;
+  return createDocument(
+    ILLUSTRATION_SIZE,
+    ILLUSTRATION_SIZE,
+    placeGroup(
+      {x: center, y: center, scale: ILLUSTRATION_SIZE / size},
+      placeGroup({x: -x, y: -y}, content),
+    ),
+  );
+}
+
+/** Renders `content` on a disc that crops it below and lets it overflow above. */
+export function renderVignette(
+  frame: Frame,
+  backdrop: string,
+  ...content: Markup[]
+): string {
+  const {x, y, size} = frame;
+  const upperHalf = createRectPath(x - size / 2, y - size / 2, size, size / 2);
+  return renderCutout(
+    frame,
+    fillPath(createDiscPath(frame), backdrop),
+    clipGroup(createDiscPath(frame) + upperHalf, content),
+  );
+}
+
+/** Renders `content` inside a disc of radius 176 about the origin. */
+export function renderCloseUp(backdrop: string, ...content: Markup[]): string {
+  const disc = createDiscPath(CLOSE_UP_FRAME);
+  return renderCutout(
+    CLOSE_UP_FRAME,
+    fillPath(disc, backdrop),
+    clipGroup(disc, content),
+  );
+}

@@ -4,6 +4,7 @@ import type {Microphone} from './audio/Microphone';
 import type {Speech} from './audio/Speech';
 import type {
   AppState,
+  BackButton,
   Clock,
   Haptics,
   Hashing,
@@ -58,6 +59,7 @@ export interface Services {
   documentPicker: DocumentPicker;
   network: Network;
   appState: AppState;
+  backButton: BackButton;
   locale: Locale;
   splashScreen: SplashScreen;
 }

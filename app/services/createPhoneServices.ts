@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import * as SplashScreen from 'expo-splash-screen';
+import clickSound from '../../assets/sounds/click.wav';
 import {resolveServerUrl} from '../config/serverUrl';
 import {AudioSession} from './audio/AudioSession';
 import {createPhoneAudioPlayer} from './audio/phoneAudioPlayer';
@@ -9,6 +10,7 @@ import {createPhoneSpectrogramMicrophone} from './audio/phoneSpectrogramMicropho
 import {createPhoneSpeech} from './audio/phoneSpeech';
 import {
   phoneAppState,
+  phoneBackButton,
   phoneClock,
   phoneHaptics,
   phoneHashing,
@@ -58,10 +60,7 @@ export function createPhoneServices(): Services {
     permissions: phonePermissions,
     mediaPicker: phoneMediaPicker,
     imageProcessor: phoneImageProcessor,
-    audioPlayer: createPhoneAudioPlayer(
-      audioSession,
-      require('../../assets/sounds/click.wav'),
-    ),
+    audioPlayer: createPhoneAudioPlayer(audioSession, clickSound),
     microphone: createPhoneMicrophone(audioSession),
     spectrogramMicrophone: createPhoneSpectrogramMicrophone(audioSession),
     speech: createPhoneSpeech(audioSession),
@@ -75,6 +74,7 @@ export function createPhoneServices(): Services {
     documentPicker: phoneDocumentPicker,
     network: phoneNetwork,
     appState: phoneAppState,
+    backButton: phoneBackButton,
     locale: phoneLocale,
     splashScreen: {hide: () => SplashScreen.hide()},
   };

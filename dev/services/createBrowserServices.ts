@@ -5,7 +5,9 @@ import * as device from '../../app/services/device/phoneDevice';
 import type {Services} from '../../app/services/Services';
 import {phoneSqlite} from '../../app/services/sqlite/phoneSqlite';
 import {createVideoPlayerComponent} from '../../app/services/video/createVideoPlayerComponent';
+import clickSound from '../../assets/sounds/click.wav';
 import {createBrowserAudioPlayer} from './browserAudioPlayer';
+import {createBrowserBackButton} from './browserBackButton';
 import {createBrowserPrinter, createBrowserSharing} from './browserDocuments';
 import {createBrowserFileStore} from './browserFileStore';
 import {createBrowserImageProcessor} from './browserImageProcessor';
@@ -44,9 +46,7 @@ export async function createBrowserServices(): Promise<Services> {
     permissions: browserPermissions,
     mediaPicker: browserMediaPicker,
     imageProcessor: createBrowserImageProcessor(files),
-    audioPlayer: createBrowserAudioPlayer(
-      require('../../assets/sounds/click.wav'),
-    ),
+    audioPlayer: createBrowserAudioPlayer(clickSound),
     microphone: createBrowserMicrophone(48_000),
     spectrogramMicrophone: createBrowserMicrophone(16_000),
     speech: createPhoneSpeech(audioSession),
@@ -67,6 +67,7 @@ export async function createBrowserServices(): Promise<Services> {
     documentPicker: browserDocumentPicker,
     network: device.phoneNetwork,
     appState: device.phoneAppState,
+    backButton: createBrowserBackButton(),
     locale: device.phoneLocale,
     splashScreen: {hide() {}},
   };

@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 import type {Services} from '../../app/services/Services';
+import {BackHandlerStack} from '../../dev/services/BackHandlerStack';
 import {createFetchTransfers} from '../../dev/services/createFetchTransfers';
 import {createFakeVideoPlayer} from './createFakeVideoPlayer';
 import {FakeAudioPlayer, FakeMicrophone, FakeSpeech} from './fakeAudio';
@@ -80,6 +81,7 @@ export function createFakeServices({
     documentPicker: new FakeDocumentPicker(files),
     network,
     appState: new FakeAppState(),
+    backButton: new BackHandlerStack(),
     locale: {getRegionCode: () => regionCode},
     splashScreen: {
       isHidden: false,

@@ -38,6 +38,12 @@ export interface AppState {
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+/** Android's Back button and gesture. */
+export interface BackButton {
+  /** The newest handler runs first, and consumes the press by returning true. */
+  subscribe(handler: () => boolean): Unsubscribe;
+}
+
 export interface Locale {
   /** An ISO 3166-1 code, such as `US`, or null when the device has none. */
   getRegionCode(): string | null;

@@ -16,9 +16,10 @@ import {
   getNetworkStateAsync,
   type NetworkState,
 } from 'expo-network';
-import {AppState as NativeAppState} from 'react-native';
+import {AppState as NativeAppState, BackHandler} from 'react-native';
 import type {
   AppState,
+  BackButton,
   Clock,
   Haptics,
   Hashing,
@@ -82,6 +83,16 @@ export const phoneAppState: AppState = {
         listener(isForeground);
       }
     });
+    return () => subscription.remove();
+  },
+};
+
+export const phoneBackButton: BackButton = {
+  subscribe(handler) {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      handler,
+    );
     return () => subscription.remove();
   },
 };

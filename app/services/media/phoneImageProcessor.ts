@@ -1,6 +1,11 @@
 import {File} from 'expo-file-system';
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
-import {createVideoPlayer, type VideoThumbnail} from 'expo-video';
+import {
+  createVideoPlayer,
+  type VideoPlayer,
+  type VideoPlayerStatus,
+  type VideoThumbnail,
+} from 'expo-video';
 import {translateDiskFullError} from '../files/DiskFullError';
 import {moveUriToPath, phoneFileStore} from '../files/phoneFileStore';
 import {
@@ -9,6 +14,32 @@ import {
   type ImageProcessor,
 } from './ImageProcessor';
 import type {MediaSource} from './MediaSource';
+
+const VIDEO_LOAD_TIMEOUT_MS = 15_000;
+
+/** iOS returns no thumbnail until the player has loaded its source. */
+function waitUntilLoaded(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () =>
+        reject(
+          new Error(`The video did not load in ${VIDEO_LOAD_TIMEOUT_MS} ms`),
+        ),
+      VIDEO_LOAD_TIMEOUT_MS,
+    );
+    const handleStatus = ({status}: {status: VideoPlayerStatus}) => {
+      if (status === 'readyToPlay') {
+        clearTimeout(timeoutId);
+        resolve();
+      } else if (status === 'error') {
+        clearTimeout(timeoutId);
+        reject(new Error('The video player cannot decode its source'));
+      }
+    };
+    player.addListener('statusChange', handleStatus);
+    handleStatus(player);
+  });
+}
 
 /** Resolves with the URI of a new WebP file in the cache directory. */
 async function encodeToCache(
@@ -51,10 +82,9 @@ export const phoneImageProcessor: ImageProcessor = {
   },
 
   async createVideoPoster(videoUri, destinationPath, maxEdge) {
-    const player = createVideoPlayer(null);
+    const player = createVideoPlayer(videoUri);
     try {
-      // The constructor loads in the background, which cannot be awaited.
-      await player.replaceAsync(videoUri);
+      await waitUntilLoaded(player);
       const [frame] = await player.generateThumbnailsAsync([0]);
       if (!frame) {
         throw new Error(`The video at ${videoUri} has no frame`);

@@ -1,0 +1,124 @@
+import type {
+  AudioClip,
+  ImageAsset,
+  Item,
+  ItemKind,
+  Learner,
+  ModuleProgress,
+  StepProgress,
+  TempoSettings,
+  TimerPreset,
+  VideoClip,
+  VoiceMatchPair,
+  VolumeSettings,
+} from '../records';
+
+/** `progress` is empty outside schedules. */
+export type ItemWithProgress = Item & {progress: StepProgress[]};
+
+export interface RecordTypes {
+  learners: Learner;
+  images: ImageAsset;
+  tags: {name: string};
+  imageTags: {imageId: string; tagName: string};
+  audioClips: AudioClip;
+  videos: VideoClip;
+  items: ItemWithProgress;
+  timerPresets: TimerPreset;
+  voicePairs: VoiceMatchPair;
+  moduleProgress: ModuleProgress;
+  volumeSettings: VolumeSettings;
+  tempoSettings: TempoSettings;
+}
+
+export type CollectionName = keyof RecordTypes;
+
+/** A library's records, or a subset of them. It holds no bundled content. */
+export type Snapshot = {[Name in CollectionName]: RecordTypes[Name][]};
+
+/** Builds a snapshot from the records that `getRecords` returns for each collection. */
+export function buildSnapshot(
+  getRecords: <Name extends CollectionName>(name: Name) => RecordTypes[Name][],
+): Snapshot {
+  return {
+    learners: getRecords('learners'),
+    images: getRecords('images'),
+    tags: getRecords('tags'),
+    imageTags: getRecords('imageTags'),
+    audioClips: getRecords('audioClips'),
+    videos: getRecords('videos'),
+    items: getRecords('items'),
+    timerPresets: getRecords('timerPresets'),
+    voicePairs: getRecords('voicePairs'),
+    moduleProgress: getRecords('moduleProgress'),
+    volumeSettings: getRecords('volumeSettings'),
+    tempoSettings: getRecords('tempoSettings'),
+  };
+}
+
+export const EMPTY_SNAPSHOT = buildSnapshot(() => []);
+
+export const COLLECTION_NAMES = Object.keys(EMPTY_SNAPSHOT) as CollectionName[];
+
+export function concatenateSnapshots(...snapshots: Snapshot[]): Snapshot {
+  return buildSnapshot(name => snapshots.flatMap(snapshot => snapshot[name]));
+}
+
+/** The distinct paths of the media files that the records refer to. */
+export function listMediaPaths(snapshot: Snapshot): string[] {
+  const paths = [
+    ...snapshot.images.flatMap(image => [image.path, image.thumbnailPath]),
+    ...snapshot.audioClips.map(clip => clip.path),
+    ...snapshot.videos.flatMap(video => [video.path, video.posterPath]),
+  ];
+  return [...new Set(paths.filter(path => path !== null))];
+}
+
+/** The name under which a caregiver knows the record that uses `path`. */
+export function findMediaOwnerName(
+  snapshot: Snapshot,
+  path: string,
+): string | null {
+  const clips = snapshot.audioClips.filter(clip => clip.path === path);
+  const isClipId = (id: string | null) => clips.some(clip => clip.id === id);
+
+  const image = snapshot.images.find(
+    record => record.path === path || record.thumbnailPath === path,
+  );
+  const video = snapshot.videos.find(
+    record => record.path === path || record.posterPath === path,
+  );
+  const item = snapshot.items.find(record =>
+    record.entries.some(entry => isClipId(entry.audioId)),
+  );
+  const pair = snapshot.voicePairs.find(
+    record =>
+      isClipId(record.teacherAudioId) || isClipId(record.studentAudioId),
+  );
+  return image?.name ?? video?.title ?? item?.title ?? pair?.phrase ?? null;
+}
+
+export interface RecordCounts {
+  schedules: number;
+  boards: number;
+  stories: number;
+  images: number;
+  audioClips: number;
+  videos: number;
+  learners: number;
+}
+
+export function countRecords(snapshot: Snapshot): RecordCounts {
+  const countItems = (kind: ItemKind) =>
+    snapshot.items.filter(item => item.kind === kind).length;
+
+  return {
+    schedules: countItems('schedule'),
+    boards: countItems('board'),
+    stories: countItems('story'),
+    images: snapshot.images.length,
+    audioClips: snapshot.audioClips.length,
+    videos: snapshot.videos.length,
+    learners: snapshot.learners.length,
+  };
+}

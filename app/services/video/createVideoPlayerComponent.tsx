@@ -5,6 +5,7 @@ import {
   type VideoPlayer as NativePlayer,
 } from 'expo-video';
 import {useEffect, useImperativeHandle, type ComponentType} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {AudioSession} from '../audio/AudioSession';
 import type {VideoPlayerProps} from './VideoPlayerProps';
 
@@ -72,16 +73,25 @@ export function createVideoPlayerComponent(
     });
 
     return (
-      <VideoView
-        player={player}
+      <View
         style={style}
         accessible
-        accessibilityLabel={accessibilityLabel}
-        contentFit="contain"
-        nativeControls={false}
-        allowsVideoFrameAnalysis={false}
-        playsInline
-      />
+        role="img"
+        accessibilityLabel={accessibilityLabel}>
+        <VideoView
+          player={player}
+          style={styles.video}
+          contentFit="contain"
+          nativeControls={false}
+          allowsVideoFrameAnalysis={false}
+          playsInline
+        />
+      </View>
     );
   };
 }
+
+const styles = StyleSheet.create({
+  // The native view would consume the touches meant for the screen's controls.
+  video: {width: '100%', height: '100%', pointerEvents: 'none'},
+});

@@ -4,10 +4,7 @@ import type {ModuleProgress} from './records';
 export const PASSING_SCORE = 80;
 
 /** Identifies one lesson page of the Academy. */
-export interface LessonReference {
-  moduleId: string;
-  lessonId: string;
-}
+export type LessonReference = {moduleId: string; lessonId: string};
 
 export interface Lesson {
   id: string;

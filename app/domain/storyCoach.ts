@@ -163,26 +163,35 @@ function findLongSentences(sentences: Excerpt[]): Excerpt[] {
   );
 }
 
-function buildHints(rule: StoryRule, excerpts: Excerpt[]): StoryHint[] {
-  if (excerpts.length === 0) {
-    return [];
-  }
-  return [
-    {
-      rule,
-      lesson: RULE_LESSONS[rule],
-      excerpt: excerpts[0].text,
-      pageIndexes: [...new Set(excerpts.map(({pageIndex}) => pageIndex))],
-    },
-  ];
-}
-
 /**
- * Returns at most one hint for each rule that a draft departs from. The rules
- * match English word patterns, so a hint is advice and never a validation error.
+ * Returns at most one hint for each rule that a draft departs from, limited to
+ * one page if `onlyPageIndex` is given. The rules match English word patterns,
+ * so a hint is advice and never a validation error.
  */
-export function listStoryHints(pageTexts: string[]): StoryHint[] {
+export function listStoryHints(
+  pageTexts: string[],
+  onlyPageIndex?: number,
+): StoryHint[] {
   const sentences = splitSentences(pageTexts);
+
+  const buildHints = (rule: StoryRule, allExcerpts: Excerpt[]): StoryHint[] => {
+    const excerpts = allExcerpts.filter(
+      ({pageIndex}) =>
+        onlyPageIndex === undefined || pageIndex === onlyPageIndex,
+    );
+    const pageIndexes = [...new Set(excerpts.map(({pageIndex}) => pageIndex))];
+    return excerpts.length === 0
+      ? []
+      : [
+          {
+            rule,
+            lesson: RULE_LESSONS[rule],
+            excerpt: excerpts[0].text,
+            pageIndexes,
+          },
+        ];
+  };
+
   return [
     ...PHRASE_PATTERNS.flatMap(([rule, pattern]) =>
       buildHints(rule, findPhrases(sentences, pattern)),

@@ -58,6 +58,15 @@ test('a hint names its lesson, its first excerpt and each of its pages once', ()
   ]);
 });
 
+test('the hints of one page quote that page only', () => {
+  const hints = listStoryHints(
+    ['This is your seat.', 'Mom waves to you.', 'It is never late.'],
+    1,
+  );
+
+  expect(hints).toMatchObject([{excerpt: 'you', pageIndexes: [1]}]);
+});
+
 describe('the instruction count', () => {
   test('allows one coaching sentence with four descriptions', () => {
     expect(listRules(FOUR_DESCRIPTIONS, 'I can ask for help.')).toEqual([]);

@@ -1,4 +1,8 @@
-import type {AcademyModule} from '../../domain/academy';
+import type {
+  AcademyModule,
+  Lesson,
+  LessonReference,
+} from '../../domain/academy';
 import {BALANCE_MODULE} from './balanceModule';
 import {CLARITY_MODULE} from './clarityModule';
 import {PREPARATION_MODULE} from './preparationModule';
@@ -23,4 +27,16 @@ export function getAcademyModule(moduleId: string): AcademyModule {
     throw new Error(`No Academy module has the id "${moduleId}"`);
   }
   return module;
+}
+
+export function getLesson({moduleId, lessonId}: LessonReference): Lesson {
+  const lesson = getAcademyModule(moduleId).lessons.find(
+    ({id}) => id === lessonId,
+  );
+  if (!lesson) {
+    throw new Error(
+      `Module "${moduleId}" has no lesson with the id "${lessonId}"`,
+    );
+  }
+  return lesson;
 }

@@ -1,0 +1,3 @@
+import {ExportScreen} from '../screens/Export/ExportScreen';
+
+export const exportScreens = {Export: ExportScreen};

@@ -1,0 +1,42 @@
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {ExportForm} from '../../components/export/ExportForm';
+import {QueryContent} from '../../components/QueryContent';
+import {Screen} from '../../components/Screen';
+import {useItem} from '../../hooks/useItems';
+
+export function ExportScreen({route}: StaticScreenProps<{itemId: string}>) {
+  const {t} = useTranslation();
+  const itemQuery = useItem(route.params.itemId);
+
+  return (
+    <Screen title={t('export.title')} layout="bare">
+      <QueryContent query={itemQuery}>
+        {item =>
+          item && item.entries.length > 0 ? (
+            <ExportForm item={item} />
+          ) : (
+            <NothingToExport reason={item ? 'empty' : 'deleted'} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function NothingToExport({reason}: {reason: 'empty' | 'deleted'}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <EmptyState
+      imageIds={['printer']}
+      title={t(`export.${reason}.title`)}
+      message={t(`export.${reason}.message`)}>
+      <Button label={t('export.goBack')} onPress={() => navigation.goBack()} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,73 @@
+import type {Page} from '@playwright/test';
+import {ACADEMY_MODULES} from '../../app/content/academy/academyModules';
+import {captureScreen} from './support/captureScreen';
+
+const [firstModule] = ACADEMY_MODULES;
+
+async function pressButtons(page: Page, ...names: string[]) {
+  for (const name of names) {
+    await page.getByRole('button', {name}).last().click();
+  }
+}
+
+function openQuiz(page: Page) {
+  return pressButtons(page, 'Academy', firstModule.title, 'Quiz');
+}
+
+async function finishQuiz(page: Page, correctCount: number) {
+  await openQuiz(page);
+  for (const [index, {options, answerIndex}] of firstModule.quiz.entries()) {
+    const chosenIndex =
+      index < correctCount ? answerIndex : (answerIndex + 1) % options.length;
+    await pressButtons(
+      page,
+      options[chosenIndex].text,
+      index < 4 ? 'Next question' : 'See my result',
+    );
+  }
+  await page.getByText(`${correctCount} of 5 correct`).waitFor();
+}
+
+for (const [name, scenario, variants] of [
+  ['academy-new', undefined, 'phone'],
+  ['academy-started', 'academyStarted', 'all'],
+  ['academy-complete', 'academyComplete', 'phone'],
+] as const) {
+  captureScreen(name, {scenario, variants}, async page => {
+    await pressButtons(page, 'Academy');
+    await page.getByText('modules complete').waitFor();
+  });
+}
+
+captureScreen('academy-lesson', {variants: 'all'}, async page => {
+  await pressButtons(page, 'Academy', firstModule.title, 'Next');
+  await page.getByText('Lesson 2 of 4').waitFor();
+});
+
+captureScreen('academy-lesson-example', {variants: 'all'}, async page => {
+  await pressButtons(page, 'Academy', firstModule.title, 'Next', 'Next');
+  await page.getByText('Think of one thing').scrollIntoViewIfNeeded();
+});
+
+captureScreen('academy-question', {}, async page => {
+  await openQuiz(page);
+  await page.getByText('Question 1 of 5').waitFor();
+});
+
+captureScreen('academy-answer-correct', {}, async page => {
+  await openQuiz(page);
+  await pressButtons(page, 'To help the learner understand');
+  await page.getByText('That’s right').waitFor();
+});
+
+captureScreen('academy-answer-incorrect', {variants: 'all'}, async page => {
+  await openQuiz(page);
+  await pressButtons(page, 'To get the learner to follow');
+  await page.getByText('Not quite').waitFor();
+});
+
+captureScreen('academy-result-perfect', {}, page => finishQuiz(page, 5));
+captureScreen('academy-result-passed', {variants: 'all'}, page =>
+  finishQuiz(page, 4),
+);
+captureScreen('academy-result-failed', {}, page => finishQuiz(page, 3));

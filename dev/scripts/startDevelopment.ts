@@ -1,7 +1,6 @@
 import {networkInterfaces} from 'node:os';
-import {concurrently} from 'concurrently';
 import {PROJECT_DIRECTORY, readDevelopmentVariables} from './environment';
-import {EXPO_VARIABLES} from './runCommand';
+import {EXPO_VARIABLES, runScript} from './runCommand';
 
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
@@ -14,50 +13,48 @@ function findLanAddress(): string {
   return lanInterface?.address ?? 'localhost';
 }
 
-const variables = readDevelopmentVariables();
-const lanAddress = findLanAddress();
-const serverPort = variables.BIND_ADDRESS?.split(':').at(-1);
-const phoneServerUrl =
-  variables.EXPO_PUBLIC_SERVER_URL ?? `http://${lanAddress}:${serverPort}`;
-const previewServerUrl =
-  variables.EXPO_PUBLIC_SERVER_URL ?? `http://localhost:${serverPort}`;
-
 console.log(`
 Browser preview    http://localhost:${PREVIEW_PORT}
-Development build  http://${lanAddress}:${METRO_PORT}
-Server             ${phoneServerUrl}
+Development build  http://${findLanAddress()}:${METRO_PORT}
 
 Sign-in codes appear below, labelled [mail]. Ctrl-C stops everything.
 `);
 
-const {result} = concurrently(
-  [
-    {name: 'server', command: 'tsx dev/scripts/startServer.ts'},
-    {name: 'mail', command: 'tsx dev/smtp/main.ts'},
-    {
-      name: 'metro',
-      command: `expo start --dev-client --port ${METRO_PORT}`,
-      env: {...EXPO_VARIABLES, EXPO_PUBLIC_SERVER_URL: phoneServerUrl},
-    },
-    {
-      name: 'preview',
-      command: `expo start dev --web --port ${PREVIEW_PORT}`,
-      env: {
-        ...EXPO_VARIABLES,
-        EXPO_PUBLIC_SERVER_URL: previewServerUrl,
-        BROWSER: 'none',
-      },
-    },
-  ],
-  {
-    cwd: PROJECT_DIRECTORY,
-    prefix: 'name',
-    prefixColors: ['auto'],
-    padPrefix: true,
-  },
-);
+const expoVariables = {
+  ...EXPO_VARIABLES,
+  // The preview is a project of its own, so Expo does not load the root .env for it.
+  EXPO_PUBLIC_SERVER_URL: readDevelopmentVariables().EXPO_PUBLIC_SERVER_URL,
+  BROWSER: 'none',
+};
 
-// Each command has already printed its own failure.
-result.catch(() => {
-  process.exitCode = 1;
+runScript(async () => {
+  // A static import would be compiled to require(), under which concurrently fails.
+  const {concurrently} = await import('concurrently');
+  const {result} = concurrently(
+    [
+      {name: 'server', command: 'tsx dev/scripts/startServer.ts'},
+      {name: 'mail', command: 'tsx dev/smtp/main.ts'},
+      {
+        name: 'metro',
+        command: `expo start --dev-client --port ${METRO_PORT}`,
+        env: expoVariables,
+      },
+      {
+        name: 'preview',
+        command: `expo start dev --web --port ${PREVIEW_PORT}`,
+        env: expoVariables,
+      },
+    ],
+    {
+      cwd: PROJECT_DIRECTORY,
+      prefix: 'name',
+      prefixColors: ['auto'],
+      padPrefix: true,
+    },
+  );
+
+  // Each command has already printed its own failure.
+  await result.catch(() => {
+    process.exitCode = 1;
+  });
 });

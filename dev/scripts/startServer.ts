@@ -2,19 +2,19 @@ import {ensureDatabase} from './ensureDatabase';
 import {readDevelopmentVariables} from './environment';
 import {runCargo, runCommand, runScript} from './runCommand';
 
-async function buildServer() {
+async function prepareServer() {
   await ensureDatabase();
-  // The server reads the catalog once, at start. The builder exits at once when it is up to date.
-  runCommand('tsx', ['tools/catalog/build.ts']);
   console.log(
     'Compiling the server. The first build takes a few minutes; the app is usable meanwhile.',
   );
   runCargo(['build', '--quiet']);
+  // The server reads the catalog once, at start. The builder exits at once when it is up to date.
+  runCommand('tsx', ['tools/catalog/build.ts']);
 }
 
 runScript(async () => {
   try {
-    await buildServer();
+    await prepareServer();
   } catch (error) {
     console.log(
       'The server did not start. The app keeps running, without backup and web image search.',

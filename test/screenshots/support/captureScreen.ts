@@ -52,6 +52,7 @@ async function saveCapture(page: Page, name: string, variant: Variant) {
     filePath: path.join(SCREENSHOT_DIRECTORY, variant.name, `${name}.png`),
     label: testInfo.title,
     sheetName: `${areaName}-${variant.sheetName}`,
+    viewportWidth: variant.viewport.width,
   };
   await page.screenshot({path: capture.filePath, animations: 'disabled'});
   testInfo.annotations.push({

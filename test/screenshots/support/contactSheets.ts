@@ -7,6 +7,7 @@ export interface Capture {
   filePath: string;
   label: string;
   sheetName: string;
+  viewportWidth: number;
 }
 
 /** The type of the test annotation that carries a `Capture` from a worker to the reporter. */
@@ -16,14 +17,18 @@ export const SCREENSHOT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 const SHEET_DIRECTORY = path.join(SCREENSHOT_DIRECTORY, 'sheets');
 const COLUMN_COUNT = 5;
 const CAPTURES_PER_SHEET = 2 * COLUMN_COUNT;
-const MAX_CELL_SIZE = {width: 600, height: 844};
+const MAX_CELL_WIDTH = 600;
 const LABEL_HEIGHT = 32;
 const GAP = 12;
 const BACKGROUND = '#3a3f47';
 
-async function renderCell({filePath, label}: Capture): Promise<Buffer> {
+async function renderCell({
+  filePath,
+  label,
+  viewportWidth,
+}: Capture): Promise<Buffer> {
   const {data, info} = await sharp(filePath)
-    .resize({...MAX_CELL_SIZE, fit: 'inside'})
+    .resize({width: Math.min(viewportWidth, MAX_CELL_WIDTH)})
     .extend({top: LABEL_HEIGHT, background: BACKGROUND})
     .toBuffer({resolveWithObject: true});
   const labelSvg = `<svg width="${info.width}" height="${LABEL_HEIGHT}">

@@ -1,0 +1,5 @@
+//! Manifests: revisions of an account's records, each listing the media that it needs.
+
+pub mod commit;
+pub mod manifest;
+pub mod revisions;

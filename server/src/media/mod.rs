@@ -1,0 +1,7 @@
+//! Media files, addressed within an account by their SHA-256.
+
+pub mod download;
+pub mod files;
+pub mod remote_key;
+pub mod removal;
+pub mod upload;

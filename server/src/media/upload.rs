@@ -1,0 +1,181 @@
+use axum::body::Body;
+use axum::extract::State;
+use axum::http::{HeaderMap, StatusCode};
+use axum_extra::headers::{ContentLength, HeaderMapExt};
+use futures_util::TryStreamExt;
+use sha2::{Digest, Sha256};
+use tokio::io::AsyncWriteExt;
+use tracing::Instrument;
+use uuid::Uuid;
+
+use super::remote_key::RemoteKey;
+use super::removal::remove_incomplete_upload;
+use crate::account::lock_account;
+use crate::auth::session::{Session, SessionErrors};
+use crate::error::{ApiError, ApiResult, ErrorBody};
+use crate::http::Binary;
+use crate::http::extract::Path;
+use crate::http::request_body::classify_body_error;
+use crate::state::{AppState, SharedState};
+
+struct Upload {
+    media_id: Uuid,
+    account_id: Uuid,
+    remote_key: RemoteKey,
+    size_bytes: u64,
+}
+
+enum CommitOutcome {
+    Added,
+    /// The account already had the key, and the upload replaced that row's file.
+    Replaced,
+}
+
+/// Store a media file. Sending a stored file again replaces it, which repairs a damaged copy.
+#[utoipa::path(
+    put,
+    path = "/backup/media/{remoteKey}",
+    tag = "backup",
+    security(("session" = [])),
+    params(("remoteKey" = RemoteKey, Path)),
+    request_body(content = inline(Binary), content_type = "application/octet-stream"),
+    responses(
+        (status = 204, description = "The file is durably stored."),
+        (status = 400, description = "The key is malformed, the body is short, or the checksum differs.", body = ErrorBody),
+        (status = 408, description = "No data arrived for 60 s.", body = ErrorBody),
+        (status = 411, description = "Content-Length is missing.", body = ErrorBody),
+        (status = 413, description = "The file exceeds 1 GiB.", body = ErrorBody),
+        (status = 507, description = "The account would exceed 10 GiB, or the disk is full.", body = ErrorBody),
+        SessionErrors,
+    )
+)]
+pub async fn put_media(
+    State(state): State<SharedState>,
+    session: Session,
+    Path(remote_key): Path<RemoteKey>,
+    headers: HeaderMap,
+    body: Body,
+) -> ApiResult<StatusCode> {
+    let ContentLength(size_bytes) = headers.typed_get().ok_or(ApiError::LengthRequired)?;
+    if size_bytes > state.limits.max_file_bytes {
+        return Err(ApiError::PayloadTooLarge);
+    }
+    let upload = Upload {
+        media_id: Uuid::new_v4(),
+        account_id: session.account_id,
+        remote_key,
+        size_bytes,
+    };
+
+    // A handler is dropped when its client disconnects. A separate task always reaches its cleanup.
+    let tasks = state.tasks.clone();
+    let task = async move { store_upload(&state, &upload, body).await };
+    tasks.spawn(task.in_current_span()).await??;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+async fn store_upload(state: &AppState, upload: &Upload, body: Body) -> ApiResult<()> {
+    reserve_quota(state, upload).await?;
+    let result = async {
+        write_file(state, upload, body).await?;
+        commit_upload(state, upload).await
+    }
+    .await;
+
+    if !matches!(result, Ok(CommitOutcome::Added)) {
+        // If this fails too, the cleanup job removes the upload.
+        remove_incomplete_upload(
+            &state.pool,
+            &state.media_files,
+            upload.account_id,
+            upload.media_id,
+        )
+        .await
+        .unwrap_or_else(|error| error.log_source());
+    }
+    result.map(drop)
+}
+
+/// Inserts the upload's row, without a key. A file that it will replace does not count as used.
+async fn reserve_quota(state: &AppState, upload: &Upload) -> ApiResult<()> {
+    let result = sqlx::query!(
+        "WITH account AS (
+             UPDATE accounts SET used_bytes = used_bytes + $3
+             WHERE id = $2 AND used_bytes + $3 <= $5::bigint + coalesce(
+                 (SELECT size_bytes FROM media WHERE account_id = $2 AND remote_key = $4), 0)
+             RETURNING id
+         )
+         INSERT INTO media (id, account_id, size_bytes) SELECT $1, id, $3 FROM account",
+        upload.media_id,
+        upload.account_id,
+        upload.size_bytes.cast_signed(),
+        upload.remote_key.as_str(),
+        state.limits.max_account_bytes,
+    )
+    .execute(&state.pool)
+    .await?;
+    if result.rows_affected() == 1 {
+        Ok(())
+    } else if lock_account(&mut *state.pool.acquire().await?, upload.account_id).await? {
+        Err(ApiError::QuotaExceeded)
+    } else {
+        Err(ApiError::Unauthorized)
+    }
+}
+
+/// Streams `body` to the upload's file, verifies it, and makes it durable.
+async fn write_file(state: &AppState, upload: &Upload, body: Body) -> ApiResult<()> {
+    let mut file = tokio::fs::File::create_new(state.media_files.get_path(upload.media_id)).await?;
+    let mut chunks = body
+        .into_data_stream()
+        .map_err(|error| classify_body_error(&error));
+    let mut hasher = Sha256::new();
+    let mut received_bytes = 0;
+    while let Some(chunk) = chunks.try_next().await? {
+        file.write_all(&chunk).await?;
+        hasher.update(&chunk);
+        received_bytes += chunk.len() as u64;
+    }
+    if received_bytes != upload.size_bytes {
+        return Err(ApiError::IncompleteBody);
+    }
+    if hex::encode(hasher.finalize()) != upload.remote_key.as_str() {
+        return Err(ApiError::ChecksumMismatch);
+    }
+    file.flush().await?;
+    tokio::try_join!(file.sync_all(), state.media_files.sync_directory())?;
+    Ok(())
+}
+
+async fn commit_upload(state: &AppState, upload: &Upload) -> ApiResult<CommitOutcome> {
+    let mut transaction = state.pool.begin().await?;
+    if !lock_account(&mut transaction, upload.account_id).await? {
+        return Err(ApiError::Unauthorized);
+    }
+    // Sets the key on the row that already has it, or else on the upload's own row.
+    let stored_id = sqlx::query_scalar!(
+        "UPDATE media SET remote_key = $3, last_used_at = now()
+         WHERE account_id = $2
+           AND id = coalesce((SELECT id FROM media WHERE account_id = $2 AND remote_key = $3), $1)
+         RETURNING id",
+        upload.media_id,
+        upload.account_id,
+        upload.remote_key.as_str(),
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    // The cleanup job has removed the row as an abandoned upload.
+    .ok_or(ApiError::RequestTimeout)?;
+
+    let outcome = if stored_id == upload.media_id {
+        CommitOutcome::Added
+    } else {
+        state
+            .media_files
+            .replace_file(upload.media_id, stored_id)
+            .await?;
+        CommitOutcome::Replaced
+    };
+    transaction.commit().await?;
+    Ok(outcome)
+}

@@ -1,0 +1,4 @@
+import {startMemoryServer} from '../../dev/server/memoryServer';
+import {describeContract} from './contract';
+
+describeContract(catalogDirectory => startMemoryServer({catalogDirectory}));

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import {useTheme} from '../context/ThemeContext';
+import {spacing} from '../styles/metrics';
+
+export function LoadingState() {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+
+  return (
+    <View style={styles.container}>
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={colors.accent}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flexGrow: 1, justifyContent: 'center', padding: spacing.xxxl},
+});

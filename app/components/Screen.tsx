@@ -1,0 +1,87 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+
+import {useStyles} from '../context/ThemeContext';
+import {MAX_CONTENT_WIDTH, spacing} from '../styles/metrics';
+import type {Theme} from '../styles/theme';
+import {Header, type HeaderProps} from './Header';
+import {TabBar} from './TabBar';
+
+export interface ScreenProps extends HeaderProps {
+  /**
+   * `scroll`: a padded, scrolling column of limited width.
+   * `fill`: a padded column that fills the screen, for players.
+   * `bare`: no padding, for a child that scrolls by itself.
+   */
+  layout?: 'scroll' | 'fill' | 'bare';
+  hasTabBar?: boolean;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: header, safe areas, keyboard avoidance and tab bar. */
+export function Screen({
+  layout = 'scroll',
+  hasTabBar = false,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.page}>
+      <KeyboardAvoidingView behavior="padding" style={styles.bare}>
+        <Header {...headerProps} />
+        <SafeAreaView
+          edges={hasTabBar ? ['left', 'right'] : ['left', 'right', 'bottom']}
+          style={styles.bare}>
+          {layout === 'scroll' ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={columnStyles.scrollContent}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles[layout]}>{children}</View>
+          )}
+          {footer && (
+            <View style={[columnStyles.column, styles.footer]}>{footer}</View>
+          )}
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+      {hasTabBar && <TabBar />}
+    </View>
+  );
+}
+
+const column = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+} as const;
+
+/** The `scroll` layout's column, for the lists of `bare` screens. */
+export const columnStyles = StyleSheet.create({
+  column,
+  scrollContent: {...column, flexGrow: 1, padding: spacing.lg, gap: spacing.md},
+});
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    page: {flex: 1, backgroundColor: colors.page},
+    bare: {flex: 1},
+    fill: {
+      flex: 1,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+      gap: spacing.md,
+    },
+    footer: {
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+      gap: spacing.sm,
+    },
+  });

@@ -1,0 +1,36 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button by default, which fades while pressed. */
+export function Touchable({
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      disabled={disabled}
+      style={({pressed}) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: 0.7},
+  disabled: {opacity: 0.4},
+});

@@ -1,0 +1,3 @@
+export function ReadAloudSection() {
+  return null;
+}

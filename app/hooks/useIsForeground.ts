@@ -1,0 +1,8 @@
+import {useSyncExternalStore} from 'react';
+
+import {useServices} from '../context/ServicesContext';
+
+export function useIsForeground(): boolean {
+  const {appState} = useServices();
+  return useSyncExternalStore(appState.subscribe, appState.isForeground);
+}

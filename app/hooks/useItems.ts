@@ -1,0 +1,68 @@
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+
+import {getBundledItem} from '../content/bundledItems';
+import {useRepositories} from '../context/RepositoriesContext';
+import type {ItemDraft} from '../database/itemRepository';
+import type {ItemKind} from '../domain/records';
+import {useActiveLearnerId} from './useLearners';
+
+export function useItemSummaries(kind: ItemKind) {
+  const {items} = useRepositories();
+  const learnerId = useActiveLearnerId();
+
+  return useQuery({
+    queryKey: ['items', 'summaries', kind, learnerId],
+    queryFn: () => items.listSummaries(kind, learnerId),
+  });
+}
+
+export function useAllItemSummaries() {
+  const {items} = useRepositories();
+  const learnerId = useActiveLearnerId();
+
+  return useQuery({
+    queryKey: ['items', 'summaries', 'all', learnerId],
+    queryFn: () => items.listAllSummaries(learnerId),
+  });
+}
+
+/** An own or bundled item; null when it does not exist. */
+export function useItem(itemId: string) {
+  const {items} = useRepositories();
+
+  return useQuery({
+    queryKey: ['items', 'item', itemId],
+    queryFn: async () => getBundledItem(itemId) ?? (await items.get(itemId)),
+    // An editor takes the first result as its draft, so it must never be stale.
+    gcTime: 0,
+  });
+}
+
+function useItemMutation<Variables, Result>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+) {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn,
+    onSuccess: () => queryClient.invalidateQueries({queryKey: ['items']}),
+  });
+}
+
+export function useSaveItem() {
+  const {items} = useRepositories();
+  return useItemMutation((draft: ItemDraft) => items.save(draft));
+}
+
+export function useDuplicateItem() {
+  const {items} = useRepositories();
+  return useItemMutation(
+    ({id, ...changes}: {id: string; title: string; learnerId: string | null}) =>
+      items.duplicate(id, changes),
+  );
+}
+
+export function useDeleteItem() {
+  const {items} = useRepositories();
+  return useItemMutation((itemId: string) => items.delete(itemId));
+}

@@ -1,0 +1,15 @@
+import type {ViewStyle} from 'react-native';
+
+import {radii} from './metrics';
+import type {Theme} from './theme';
+
+/** The background, border and shadow that cards and tiles share. */
+export function createCardSurface({colors}: Theme) {
+  return {
+    backgroundColor: colors.card,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    boxShadow: '0 1px 2px rgba(0, 0, 0, 0.06)',
+  } satisfies ViewStyle;
+}

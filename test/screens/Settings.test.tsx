@@ -1,0 +1,40 @@
+import {screen} from '@testing-library/react-native';
+
+import {palettes} from '../../app/styles/palettes';
+import {pressControl, relaunchApp, renderApp} from '../support/renderApp';
+
+async function openSettings() {
+  await pressControl('Settings', 'tab');
+}
+
+test('the dark theme is still selected after a relaunch', async () => {
+  const services = await renderApp();
+  await openSettings();
+  await pressControl('Dark', 'radio');
+
+  await relaunchApp(services);
+  await openSettings();
+
+  expect(screen.getByRole('radio', {name: 'Dark'})).toBeChecked();
+});
+
+test('high contrast changes the text color', async () => {
+  await renderApp();
+  await openSettings();
+  await pressControl('Dark', 'radio');
+
+  await pressControl('High contrast', 'switch');
+
+  expect(screen.getByText('Display')).toHaveStyle({
+    color: palettes.highContrastDark.text,
+  });
+});
+
+test('the large text size enlarges body text', async () => {
+  await renderApp();
+  await openSettings();
+
+  await pressControl('Large', 'radio');
+
+  expect(screen.getByText('High contrast')).toHaveStyle({fontSize: 19});
+});

@@ -24,6 +24,9 @@ const OPENMOJI_DIRECTORY = path.join(
   'color/svg',
 );
 
+/** OpenMoji fills whole figures with the skin tone, so they look unclothed. */
+const UNCLOTHED_SUBGROUPS = /^(person-(activity|sport|resting)|family)$/;
+
 /** The first pattern that matches an emoji's subgroup gives its tag. */
 const TAG_PATTERNS: [RegExp, string][] = [
   [/^animal/, 'animals'],
@@ -111,7 +114,7 @@ function listOpenMojiSources(emojiList: Emoji[]): ImageSource[] {
     // The offset gives a person another tone than in the Noto drawing.
     const hexcode = selectHexcode(emoji, index + 2);
     const svgPath = path.join(OPENMOJI_DIRECTORY, `${hexcode}.svg`);
-    if (!existsSync(svgPath)) {
+    if (UNCLOTHED_SUBGROUPS.test(emoji.subgroup) || !existsSync(svgPath)) {
       return [];
     }
     return {

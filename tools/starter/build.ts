@@ -1,4 +1,5 @@
-// Writes assets/starter: one WebP per image, index.json and sources.ts.
+// Writes assets/starter: one WebP per image, index.json, credits.json and
+// sources.ts.
 import {
   existsSync,
   mkdirSync,
@@ -9,6 +10,7 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import {format, resolveConfig} from 'prettier';
+import {createCreditsData} from './credits';
 import {assertUniqueIds} from './imageSource';
 import {listStarterSources} from './starterSources';
 
@@ -59,12 +61,14 @@ async function buildStarterLibrary(): Promise<void> {
     ),
   );
   const entries = sources.map(({entry}) => entry);
-  const sourcesModule = renderSourcesModule(entries.map(({id}) => id));
-  files.set('sources.ts', await formatFile('sources.ts', sourcesModule));
-  files.set(
-    'index.json',
-    await formatFile('index.json', JSON.stringify(entries)),
-  );
+  const textFiles = {
+    'index.json': JSON.stringify(entries),
+    'credits.json': JSON.stringify(createCreditsData()),
+    'sources.ts': renderSourcesModule(entries.map(({id}) => id)),
+  };
+  for (const [fileName, text] of Object.entries(textFiles)) {
+    files.set(fileName, await formatFile(fileName, text));
+  }
 
   const writtenCount = syncOutputDirectory(files);
   console.log(

@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import iconsByHexcode from '@iconify-json/noto/chars.json';
 
 interface IconSet {
   icons: Record<string, {body: string} | undefined>;
@@ -20,5 +21,20 @@ export function readNotoSvg(iconName: string): Buffer {
   }
   return Buffer.from(
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${iconSet.width} ${iconSet.height}">${icon.body}</svg>`,
+  );
+}
+
+const hexcodesByIcon = new Map(
+  Object.entries(iconsByHexcode).map(([hexcode, icon]) => [icon, hexcode]),
+);
+
+/** Returns the emoji character that the icon draws. */
+export function getNotoCharacter(iconName: string): string {
+  const hexcode = hexcodesByIcon.get(iconName);
+  if (!hexcode) {
+    throw new Error(`@iconify-json/noto has no character for "${iconName}".`);
+  }
+  return String.fromCodePoint(
+    ...hexcode.split('-').map(code => parseInt(code, 16)),
   );
 }

@@ -3,6 +3,7 @@ import {illustrations} from '../illustrations/index';
 import {listPhotoSources} from '../photos/photos';
 import {storyScenes} from '../storyScenes/index';
 import {encodeWebp} from './encodeWebp';
+import {FEATURED_IDS} from './featuredIds';
 import type {ImageSource} from './imageSource';
 import {listSymbolSources} from './symbols';
 
@@ -20,6 +21,11 @@ function createIllustrationSource(illustration: Illustration): ImageSource {
   };
 }
 
+function getFeaturedRank({entry}: ImageSource): number {
+  const index = FEATURED_IDS.indexOf(entry.id);
+  return index === -1 ? FEATURED_IDS.length : index;
+}
+
 /** Lists the starter library in picker order. */
 export function listStarterSources(): ImageSource[] {
   const illustrationIds = new Set(illustrations.map(({id}) => id));
@@ -28,5 +34,5 @@ export function listStarterSources(): ImageSource[] {
     ...listSymbolSources().filter(({entry}) => !illustrationIds.has(entry.id)),
     ...storyScenes.map(createIllustrationSource),
     ...listPhotoSources('starter'),
-  ];
+  ].sort((a, b) => getFeaturedRank(a) - getFeaturedRank(b));
 }

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import {encodeWebp} from './encodeWebp';
 import {createSlug, type ImageSource} from './imageSource';
-import {NOTO_ATTRIBUTION, readNotoSvg} from './noto';
+import {getNotoCharacter, NOTO_ATTRIBUTION, readNotoSvg} from './noto';
 import {readTable, splitList} from './readTable';
 
 /** The Noto icons of the starter library. An icon's id is the slug of `name`. */
@@ -18,7 +18,7 @@ export function listSymbolSources(): ImageSource[] {
       id: createSlug(row.name),
       name: row.name,
       tags: splitList(row.tags),
-      keywords: splitList(row.keywords),
+      keywords: [...splitList(row.keywords), getNotoCharacter(row.icon)],
       kind: 'illustration',
       attribution: NOTO_ATTRIBUTION,
     },

@@ -1,0 +1,23 @@
+import {
+  joinSamples,
+  measureLevelDb,
+  SILENCE_DB,
+} from '../../../app/domain/audio/level';
+
+test('a full-scale sine wave reads -3 dBFS', () => {
+  expect(measureLevelDb(Float32Array.of(0, 1, 0, -1))).toBeCloseTo(-3.01);
+});
+
+test('digital silence reads a finite level', () => {
+  expect(measureLevelDb(new Float32Array(10))).toBe(SILENCE_DB);
+});
+
+test('an empty buffer reads as silence', () => {
+  expect(measureLevelDb(new Float32Array(0))).toBe(SILENCE_DB);
+});
+
+test('joins buffers in order', () => {
+  const joined = joinSamples([Float32Array.of(1, 2), Float32Array.of(3)]);
+
+  expect([...joined]).toEqual([1, 2, 3]);
+});

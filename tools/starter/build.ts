@@ -52,7 +52,7 @@ async function buildStarterLibrary(): Promise<void> {
   const sources = listStarterSources();
   assertUniqueIds(sources);
 
-  const files = new Map(
+  const files = new Map<string, Buffer>(
     await Promise.all(
       sources.map(async ({entry, renderWebp}) => {
         const webp = await renderWebp();

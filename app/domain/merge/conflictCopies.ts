@@ -13,6 +13,7 @@ import {
   type ItemWithProgress,
   type Snapshot,
 } from '../snapshot/snapshot';
+import {countCodePoints, truncateText} from '../text';
 
 export interface CopyOptions {
   createId(): string;
@@ -34,9 +35,8 @@ export const COPYABLE_COLLECTIONS: ReadonlySet<CollectionName> = new Set([
 
 /** Shortens `title` so that the copy marker fits within the title limit. */
 function createCopyTitle(title: string, {formatCopyTitle}: CopyOptions) {
-  const markerLength = [...formatCopyTitle('')].length;
-  const codePoints = [...title].slice(0, MAX_TITLE_LENGTH - markerLength);
-  return formatCopyTitle(codePoints.join(''));
+  const markerLength = countCodePoints(formatCopyTitle(''));
+  return formatCopyTitle(truncateText(title, MAX_TITLE_LENGTH - markerLength));
 }
 
 function renewEntryIds(

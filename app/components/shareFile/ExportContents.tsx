@@ -1,0 +1,86 @@
+import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
+import {faBoxOpen} from '@fortawesome/free-solid-svg-icons/faBoxOpen';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {sumByteCounts} from '../../domain/shareFile/format';
+import {
+  COLLECTION_NAMES,
+  countRecords,
+  findMediaOwnerName,
+} from '../../domain/snapshot/snapshot';
+import type {ExportPlan} from '../../services/shareFile/exportShareFile';
+import {AppText} from '../AppText';
+import {Button} from '../Button';
+import {Row} from '../Row';
+import {OutcomeMessage} from './OutcomeMessage';
+import {RecordCountList} from './RecordCountList';
+
+const BYTES_PER_MEGABYTE = 1_000_000;
+const MAX_NAMED_FILE_COUNT = 5;
+
+interface ExportContentsProps {
+  plan: ExportPlan;
+  onShare: () => void;
+  onClose: () => void;
+}
+
+function listMissingNames({manifest, missingPaths}: ExportPlan): string {
+  const names = missingPaths
+    .slice(0, MAX_NAMED_FILE_COUNT)
+    .map(path => findMediaOwnerName(manifest.records, path));
+  const ellipsis = missingPaths.length > MAX_NAMED_FILE_COUNT ? '…' : '';
+  return [...new Set(names)].join(', ') + ellipsis;
+}
+
+/** Shows what a share file will hold, before it is made. */
+export function ExportContents({plan, onShare, onClose}: ExportContentsProps) {
+  const {t} = useTranslation();
+  const {records} = plan.manifest;
+  const megabytes = sumByteCounts(plan.mediaFiles) / BYTES_PER_MEGABYTE;
+
+  if (COLLECTION_NAMES.every(name => records[name].length === 0)) {
+    return (
+      <>
+        <OutcomeMessage
+          icon={faBoxOpen}
+          color="accent"
+          title={t('shareFile.export.emptyTitle')}
+          message={t('shareFile.export.emptyMessage')}
+        />
+        <Button label={t('common.ok')} onPress={onClose} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <Row style={styles.heading}>
+        <AppText weight="medium">{t('shareFile.export.contents')}</AppText>
+        <AppText variant="label" color="secondaryText">
+          {megabytes < 1
+            ? t('shareFile.export.smallSize')
+            : t('shareFile.export.size', {megabytes: Math.round(megabytes)})}
+        </AppText>
+      </Row>
+      <RecordCountList counts={countRecords(records)} />
+      {plan.missingPaths.length > 0 && (
+        <AppText variant="label" color="danger">
+          {t('shareFile.export.missing', {names: listMissingNames(plan)})}
+        </AppText>
+      )}
+      <AppText variant="label" color="secondaryText">
+        {t('shareFile.export.privacy')}
+      </AppText>
+      <Button
+        icon={faArrowUpFromBracket}
+        label={t('shareFile.export.share')}
+        onPress={onShare}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0},
+});

@@ -62,7 +62,7 @@ captureScreen('academy-answer-correct', {}, async page => {
 
 captureScreen('academy-answer-incorrect', {variants: 'all'}, async page => {
   await openQuiz(page);
-  await pressButtons(page, 'To get the learner to follow');
+  await pressButtons(page, 'To give the learner reading');
   await page.getByText('Not quite').waitFor();
 });
 

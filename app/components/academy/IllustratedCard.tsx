@@ -23,15 +23,19 @@ export function IllustratedCard({
 
   return (
     <Card style={styles.card}>
-      <Picture imageId={imageId} style={[styles.picture, {height}]} />
+      <Picture
+        imageId={imageId}
+        style={[styles.picture, {minHeight: height}]}
+      />
       <View style={styles.body}>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {padding: 0, gap: 0, overflow: 'hidden'},
+  card: {flexGrow: 1, padding: 0, gap: 0, overflow: 'hidden'},
   picture: {
+    flexGrow: 1,
     padding: spacing.md,
     borderTopWidth: 5,
     borderTopColor: areaColors.academy.strip,

@@ -46,11 +46,7 @@ export function ModuleCard({
   const pendingColor = isNext ? 'accent' : 'secondaryText';
 
   return (
-    <Touchable
-      aria-label={`${module.title}, ${status}`}
-      accessibilityHint={module.summary}
-      onPress={onPress}
-      style={[styles.card, isNext && styles.next]}>
+    <Touchable onPress={onPress} style={[styles.card, isNext && styles.next]}>
       <Thumbnail imageId={module.imageId} size={64} />
       <View style={styles.text}>
         <AppText weight="semibold">{module.title}</AppText>

@@ -1,7 +1,7 @@
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {faCircleXmark} from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 
 import {useStyles, useTheme} from '../../context/ThemeContext';
 import type {QuizQuestion} from '../../domain/academy';
@@ -41,10 +41,16 @@ interface GradedOptionProps {
   option: Option;
   isChosen: boolean;
   isCorrect: boolean;
+  onLayout?: ViewProps['onLayout'];
 }
 
 /** An option after the question was answered, with the reason why it is or is not the answer. */
-export function GradedOption({option, isChosen, isCorrect}: GradedOptionProps) {
+export function GradedOption({
+  option,
+  isChosen,
+  isCorrect,
+  onLayout,
+}: GradedOptionProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
@@ -57,6 +63,7 @@ export function GradedOption({option, isChosen, isCorrect}: GradedOptionProps) {
   return (
     <View
       accessible
+      onLayout={onLayout}
       style={[
         styles.option,
         isMarked && {borderWidth: 2, borderColor: colors[color]},

@@ -1,6 +1,13 @@
-import {StyleSheet, Text, View, type TextProps} from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  View,
+  type TextProps,
+  type ViewStyle,
+} from 'react-native';
 
 import {
+  CARD_COLUMN_COUNTS,
   getBodySize,
   getSlotSize,
   HEADER_GAP,
@@ -41,11 +48,7 @@ export function SheetPreview({item, layout, paper, height}: SheetPreviewProps) {
           style={[styles.header, {borderColor: LAYOUT_COLORS[layout].accent}]}>
           <SheetText numberOfLines={1}>{item.title}</SheetText>
         </View>
-        <View
-          style={[
-            styles.slots,
-            {gap: layout === 'checklist' ? ROW_GAP : TILE_GAP},
-          ]}>
+        <View style={[styles.slots, getArrangement(layout, size)]}>
           {entries.map((entry, index) => (
             <Slot
               key={entry.id}
@@ -59,6 +62,22 @@ export function SheetPreview({item, layout, paper, height}: SheetPreviewProps) {
       </View>
     </View>
   );
+}
+
+function getArrangement(layout: PrintLayout, slotSize: Size): ViewStyle {
+  if (layout === 'stepCards' || layout === 'choiceCards') {
+    const width = CARD_COLUMN_COUNTS[layout] * (slotSize.width + TILE_GAP);
+    return {
+      gap: TILE_GAP,
+      width,
+      alignSelf: 'center',
+      paddingLeft: TILE_GAP / 2,
+    };
+  }
+  return {
+    gap: layout === 'checklist' ? ROW_GAP : TILE_GAP,
+    justifyContent: 'center',
+  };
 }
 
 interface SlotProps {
@@ -154,7 +173,7 @@ const styles = StyleSheet.create({
     marginBottom: HEADER_GAP,
     borderBottomWidth: 3,
   },
-  slots: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+  slots: {flexDirection: 'row', flexWrap: 'wrap'},
   fill: {flex: 1},
   row: {
     flexDirection: 'row',

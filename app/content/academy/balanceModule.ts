@@ -2,9 +2,9 @@ import type {AcademyModule} from '../../domain/academy';
 
 export const BALANCE_MODULE: AcademyModule = {
   id: 'balance',
-  title: 'Describe more, direct less',
-  summary: 'Find the balance, and offer real options.',
-  imageId: 'take-a-break',
+  title: 'The right balance',
+  summary: 'Describe more, direct less.',
+  imageId: 'balance-scale',
   lessons: [
     {
       id: 'sentence-types',

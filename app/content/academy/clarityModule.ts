@@ -3,7 +3,7 @@ import type {AcademyModule} from '../../domain/academy';
 export const CLARITY_MODULE: AcademyModule = {
   id: 'clarity',
   title: 'Clear and true',
-  summary: 'Choose words that mean what they say.',
+  summary: 'Say exactly what you mean.',
   imageId: 'pencil',
   lessons: [
     {

@@ -3,7 +3,7 @@ import type {AcademyModule} from '../../domain/academy';
 export const PREPARATION_MODULE: AcademyModule = {
   id: 'preparation',
   title: 'Understand it first',
-  summary: 'Watch, ask and choose one topic.',
+  summary: 'Watch, ask, pick one topic.',
   imageId: 'magnifying-glass',
   lessons: [
     {
@@ -36,7 +36,7 @@ export const PREPARATION_MODULE: AcademyModule = {
     {
       id: 'one-topic',
       title: 'One story, one topic',
-      imageId: 'light-bulb',
+      imageId: 'target',
       paragraphs: [
         '“School” is too big for one story. “Where my coat goes” is about right. If you cannot say the topic in one short sentence, you have two stories.',
         'Let the title name the topic in a neutral or positive way. A question that the learner might ask makes a good title.',

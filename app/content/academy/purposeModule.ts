@@ -3,7 +3,7 @@ import type {AcademyModule} from '../../domain/academy';
 export const PURPOSE_MODULE: AcademyModule = {
   id: 'purpose',
   title: 'What a story is for',
-  summary: 'Share information, not orders.',
+  summary: 'Information, not orders.',
   imageId: 'story-time',
   lessons: [
     {

@@ -2,8 +2,8 @@ import type {AcademyModule} from '../../domain/academy';
 
 export const SHARING_MODULE: AcademyModule = {
   id: 'sharing',
-  title: 'Share it and keep it useful',
-  summary: 'Pictures, the first reading and after.',
+  title: 'Sharing your story',
+  summary: 'Pictures, reading, revising.',
   imageId: 'camera',
   lessons: [
     {

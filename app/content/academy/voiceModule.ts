@@ -3,7 +3,7 @@ import type {AcademyModule} from '../../domain/academy';
 export const VOICE_MODULE: AcademyModule = {
   id: 'voice',
   title: 'A kind voice',
-  summary: 'Write without blame or pressure.',
+  summary: 'No blame and no pressure.',
   imageId: 'heart',
   lessons: [
     {

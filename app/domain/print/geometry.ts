@@ -26,6 +26,9 @@ export function getBodySize(paperSize: Size): Size {
   };
 }
 
+/** Cards stay in aligned columns, so that a paper cutter can separate them. */
+export const CARD_COLUMN_COUNTS = {stepCards: 3, choiceCards: 2};
+
 function divideLength(length: number, count: number, gap: number): number {
   return Math.floor((length - gap * (count - 1)) / count);
 }

@@ -1,3 +1,4 @@
+import {CARD_COLUMN_COUNTS} from './geometry';
 import {escapeHtml, renderPicture, renderText} from './html';
 import type {PrintLayout} from './layouts';
 import type {Size} from './paper';
@@ -71,14 +72,20 @@ function renderTile(
 }
 
 function renderTiles(
-  className: string,
-  body: SheetBody,
+  {entries, slotSize}: SheetBody,
   maxFontSize: number,
 ): string {
-  const tiles = body.entries.map(entry =>
-    renderTile(entry, body.slotSize, maxFontSize),
-  );
-  return `<div class="tiles ${className}">${tiles.join('')}</div>`;
+  return entries
+    .map(entry => renderTile(entry, slotSize, maxFontSize))
+    .join('');
+}
+
+function renderCards(
+  body: SheetBody,
+  columnCount: number,
+  maxFontSize: number,
+): string {
+  return `<div class="cards" style="grid-template-columns:repeat(${columnCount},auto)">${renderTiles(body, maxFontSize)}</div>`;
 }
 
 function renderStoryPage({
@@ -100,8 +107,8 @@ function renderStoryPage({
 export const BODY_RENDERERS: Record<PrintLayout, (body: SheetBody) => string> =
   {
     checklist: renderChecklist,
-    stepCards: body => renderTiles('cards', body, 14),
-    board: body => renderTiles('board', body, 24),
-    choiceCards: body => renderTiles('cards', body, 20),
+    stepCards: body => renderCards(body, CARD_COLUMN_COUNTS.stepCards, 14),
+    board: body => `<div class="board">${renderTiles(body, 24)}</div>`,
+    choiceCards: body => renderCards(body, CARD_COLUMN_COUNTS.choiceCards, 20),
     storyPages: renderStoryPage,
   };

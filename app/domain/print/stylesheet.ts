@@ -69,7 +69,8 @@ footer { display: flex; align-items: flex-end; height: ${FOOTER_HEIGHT}pt; margi
 
 .tile { display: flex; flex-direction: column; justify-content: center; gap: 4pt; padding: 8pt; border: 2.25pt solid ${accent}; border-radius: 14pt; text-align: center; }
 .tile .picture { flex: 1; }
-.tiles { display: flex; flex-wrap: wrap; justify-content: center; gap: ${TILE_GAP}pt; }
+.board { display: flex; flex-wrap: wrap; justify-content: center; gap: ${TILE_GAP}pt; }
+.cards { display: grid; justify-content: center; gap: ${TILE_GAP}pt; }
 .cards .tile { position: relative; }
 .cards .tile::after { content: ''; position: absolute; top: -7pt; right: -7pt; bottom: -7pt; left: -7pt; border: 0.75pt dashed ${PRINT_COLORS.cutLine}; border-radius: 18pt; }
 

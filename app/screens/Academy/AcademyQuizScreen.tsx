@@ -2,20 +2,16 @@ import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type {StaticScreenProps} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
-import {GradedOption, OpenOption} from '../../components/academy/QuizOption';
+import {QuestionPage} from '../../components/academy/QuestionPage';
 import {QuizResultActions} from '../../components/academy/QuizResultActions';
 import {QuizSummary} from '../../components/academy/QuizSummary';
-import {SequencePage} from '../../components/academy/SequencePage';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {FieldError} from '../../components/FieldError';
 import {Screen} from '../../components/Screen';
 import {getAcademyModule} from '../../content/academy/academyModules';
 import {gradeQuiz} from '../../domain/academy';
 import {useSaveModuleProgress} from '../../hooks/useAcademyProgress';
-import {spacing} from '../../styles/metrics';
 
 export function AcademyQuizScreen({
   route,
@@ -75,7 +71,6 @@ export function AcademyQuizScreen({
     );
   }
 
-  const {prompt, options, answerIndex} = quiz[questionIndex];
   const isAnswered = questionIndex < chosenIndexes.length;
   const isLastQuestion = questionIndex === quiz.length - 1;
 
@@ -97,40 +92,13 @@ export function AcademyQuizScreen({
           />
         </>
       }>
-      <SequencePage
-        positionLabel={t('academy.quiz.position', {
-          number: questionIndex + 1,
-          total: quiz.length,
-        })}
-        ratio={(questionIndex + 1) / quiz.length}>
-        <AppText
-          role="heading"
-          variant="title"
-          weight="semibold"
-          style={styles.prompt}>
-          {prompt}
-        </AppText>
-        {options.map((option, index) =>
-          isAnswered ? (
-            <GradedOption
-              key={option.text}
-              option={option}
-              isChosen={index === chosenIndexes[questionIndex]}
-              isCorrect={index === answerIndex}
-            />
-          ) : (
-            <OpenOption
-              key={option.text}
-              option={option}
-              onPress={() => chooseOption(index)}
-            />
-          ),
-        )}
-      </SequencePage>
+      <QuestionPage
+        key={questionIndex}
+        quiz={quiz}
+        questionIndex={questionIndex}
+        chosenIndex={chosenIndexes.at(questionIndex)}
+        onChoose={chooseOption}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: {marginVertical: spacing.sm},
-});

@@ -5,7 +5,7 @@
 
 export type ItemKind = 'schedule' | 'board' | 'story';
 
-export type ScheduleFormat = 'review' | 'presentation';
+export type ScheduleFormat = 'review' | 'presentation' | 'firstThen';
 
 /** An activity that a schedule step opens. `targetId` may name bundled content. */
 export type StepLink =

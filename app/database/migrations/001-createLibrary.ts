@@ -51,7 +51,7 @@ CREATE TABLE items (
   title TEXT NOT NULL,
   learner_id TEXT REFERENCES learners ON DELETE SET NULL,
   updated_at TEXT NOT NULL,
-  default_format TEXT CHECK (default_format IN ('review', 'presentation')),
+  default_format TEXT CHECK (default_format IN ('review', 'presentation', 'firstThen')),
   steps_per_screen INTEGER CHECK (steps_per_screen BETWEEN 2 AND 6),
   resets_daily INTEGER CHECK (resets_daily IN (0, 1)),
   source_classic_id TEXT CHECK (source_classic_id <> ''),

@@ -89,7 +89,7 @@ function defineItemFields<Kind extends ItemKind>(kind: Kind) {
 
 const schedule = object({
   ...defineItemFields('schedule'),
-  defaultFormat: defineLiteral('review', 'presentation'),
+  defaultFormat: defineLiteral('review', 'presentation', 'firstThen'),
   stepsPerScreen: number()
     .defined()
     .integer()

@@ -90,6 +90,10 @@ function checkIos({ios}: NativeConfiguration) {
   assert.deepEqual(usageKeys.sort(), EXPECTED_IOS_USAGE_KEYS);
   assert.deepEqual(ios.infoPlist.UIBackgroundModes ?? [], []);
   assert.deepEqual(ios.entitlements, {});
+  assert.deepEqual(ios.infoPlist.NSAppTransportSecurity, {
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
 }
 
 runScript(() => {

@@ -19,8 +19,11 @@ export default async function servePreview() {
   // Expo refuses an output directory outside of the project that it exports.
   const previewDirectory = path.join(PROJECT_DIRECTORY, 'dev');
   const exportDirectory = await mkdtemp(path.join(previewDirectory, 'dist-'));
+  console.log('Exporting the preview. The first export takes a few minutes.');
   runExpo(['export', '--platform', 'web', '--output-dir', exportDirectory], {
     cwd: previewDirectory,
+    // Expo lists every asset; its errors go to stderr and still show.
+    capturesOutput: true,
   });
 
   const server = createServer(sirv(exportDirectory)).listen(0, '127.0.0.1');

@@ -1,8 +1,6 @@
 import {runCargo} from '../../../dev/scripts/runCommand';
-import {startRustServer} from '../../contract/rustServer';
+import {startRustServer, type RustServer} from '../../contract/rustServer';
 import {test as previewTest} from './previewTest';
-
-type RustServer = Awaited<ReturnType<typeof startRustServer>>;
 
 const BUILD_TIMEOUT_MS = 15 * 60_000;
 
@@ -19,7 +17,7 @@ export const test = previewTest.extend<
     {scope: 'worker', auto: true, timeout: BUILD_TIMEOUT_MS},
   ],
 
-  server: async ({baseURL}, provide) => {
+  server: async ({baseURL = ''}, provide) => {
     const server = await startRustServer({env: {CORS_ORIGINS: baseURL}});
     await provide(server);
     await server.close();

@@ -30,11 +30,17 @@ export function PermissionExplanation({name}: {name: CapturePermission}) {
 
 interface PermissionGateProps {
   name: CapturePermission;
+  /** What stays usable without the permission, shown under the explanation. */
+  deniedFooter?: ReactNode;
   children: ReactNode;
 }
 
 /** Asks for a permission, and renders `children` only while it is granted. */
-export function PermissionGate({name, children}: PermissionGateProps) {
+export function PermissionGate({
+  name,
+  deniedFooter,
+  children,
+}: PermissionGateProps) {
   const status = usePermission(name);
 
   if (status === 'undetermined') {

@@ -12,7 +12,7 @@ const TRACK_PADDING = 3;
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly {value: Value; label: string; icon?: IconDefinition}[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
 }

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../context/DialogContext';
 
 /** Returns a function that asks whether unsaved changes may be discarded. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+function useConfirmDiscard(): () => Promise<boolean> {
   const {t} = useTranslation();
   const {confirm} = useDialogs();
 
@@ -32,4 +32,15 @@ export function useDiscardGuard(hasChanges: boolean): void {
       navigation.dispatch(data.action);
     }
   });
+}
+
+/** Wraps a dialog's `onClose` so that it asks first while `hasChanges` is true. */
+export function useGuardedClose(hasChanges: boolean, onClose: () => void) {
+  const confirmDiscard = useConfirmDiscard();
+
+  return async () => {
+    if (!hasChanges || (await confirmDiscard())) {
+      onClose();
+    }
+  };
 }

@@ -6,8 +6,14 @@ import {useRepositories} from '../context/RepositoriesContext';
 import {useServices} from '../context/ServicesContext';
 import {useToast} from '../context/ToastContext';
 import type {Entry} from '../domain/records';
-import type {PlaybackEndReason} from '../services/audio/AudioPlayer';
+import type {
+  PlaybackEndReason,
+  PlaybackListener,
+} from '../services/audio/AudioPlayer';
 import {useIsScreenActive} from './useIsScreenActive';
+
+/** Repeated taps within this interval start one playback. */
+export const REPLAY_INTERVAL_MS = 1000;
 
 type Narration = Pick<Entry, 'text' | 'audioId'>;
 
@@ -38,7 +44,7 @@ export function useNarration() {
 
   /** Plays the recording or speaks the text, as the speaker button does. */
   const playNarration = useCallback(
-    async ({text, audioId}: Narration) => {
+    async ({text, audioId}: Narration, listener?: PlaybackListener) => {
       stopNarration();
       const requestId = latestRequestId.current;
       const isCurrent = () => latestRequestId.current === requestId;
@@ -46,6 +52,7 @@ export function useNarration() {
         audioId === null ? 'narration.noVoice' : 'narration.recordingFailed',
       );
       const onEnd = (reason: PlaybackEndReason) => {
+        listener?.onEnd?.(reason);
         if (reason === 'failed' && isCurrent()) {
           showToast(failureMessage);
         }

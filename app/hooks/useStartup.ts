@@ -5,6 +5,7 @@ import {readPreferences} from '../context/PreferencesContext';
 import {useServices} from '../context/ServicesContext';
 import {openRepositories, type Repositories} from '../database/repositories';
 import type {Preferences} from '../domain/preferences';
+import {TEMPORARY_DIRECTORY} from '../services/files/FileStore';
 import type {Services} from '../services/Services';
 import {loadFonts} from '../styles/fonts';
 
@@ -13,16 +14,20 @@ interface StartupState {
   preferences: Preferences;
 }
 
+const warnOfCleanUpFailure = (error: unknown) =>
+  console.warn('File clean-up failed.', error);
+
 async function loadStartupState(services: Services): Promise<StartupState> {
   const [repositories, preferences] = await Promise.all([
     openRepositories(services),
     readPreferences(services.preferences),
     loadFonts(),
+    // Left by an earlier launch. They only take up space, so a failure is not fatal.
+    services.files
+      .deleteDirectory(TEMPORARY_DIRECTORY)
+      .catch(warnOfCleanUpFailure),
   ]);
-  // Unreferenced files only take up space, so a failure waits for the next launch.
-  repositories
-    .cleanUp()
-    .catch(error => console.warn('Media clean-up failed.', error));
+  repositories.cleanUp().catch(warnOfCleanUpFailure);
   return {repositories, preferences};
 }
 

@@ -1,6 +1,14 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {HomeScreen} from '../screens/Home/HomeScreen';
+import {FirstThenEditorScreen} from '../screens/Items/FirstThenEditorScreen';
+import {ItemEditorScreen} from '../screens/Items/ItemEditorScreen';
+import {ItemListScreen} from '../screens/Items/ItemListScreen';
+import {LearnersScreen} from '../screens/Learners/LearnersScreen';
+import {ChoicePlayerScreen} from '../screens/Players/ChoicePlayerScreen';
+import {SchedulePlayerScreen} from '../screens/Players/SchedulePlayerScreen';
+import {StoryPlayerScreen} from '../screens/Players/StoryPlayerScreen';
+import {SearchScreen} from '../screens/Search/SearchScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {academyScreens} from './academyScreens';
 import {backupScreens} from './backupScreens';
@@ -16,7 +24,15 @@ export const RootStack = createNativeStackNavigator({
   screenLayout: ({children}) => <ScreenLayout>{children}</ScreenLayout>,
   screens: {
     Home: HomeScreen,
+    Search: SearchScreen,
     Settings: SettingsScreen,
+    Learners: LearnersScreen,
+    ItemList: ItemListScreen,
+    ItemEditor: ItemEditorScreen,
+    FirstThenEditor: FirstThenEditorScreen,
+    SchedulePlayer: SchedulePlayerScreen,
+    ChoicePlayer: ChoicePlayerScreen,
+    StoryPlayer: StoryPlayerScreen,
     ...academyScreens,
     ...backupScreens,
     ...exportScreens,

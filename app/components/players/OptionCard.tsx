@@ -1,0 +1,95 @@
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {StyleSheet, View} from 'react-native';
+
+import {useStyles} from '../../context/ThemeContext';
+import type {Entry} from '../../domain/records';
+import {useEntryName} from '../../hooks/useEntryName';
+import {radii, spacing} from '../../styles/metrics';
+import {pictureColors} from '../../styles/palettes';
+import type {Theme} from '../../styles/theme';
+import {Icon} from '../Icon';
+import {Picture} from '../Picture';
+import {Touchable} from '../Touchable';
+import {FittedCaption} from './FittedCaption';
+import {PlayerCard} from './PlayerCard';
+
+interface OptionCardProps {
+  option: Entry;
+  index: number;
+  state: 'neutral' | 'chosen' | 'dimmed';
+  isNarrow: boolean;
+  onPress: () => void;
+}
+
+export function OptionCard({
+  option,
+  index,
+  state,
+  isNarrow,
+  onPress,
+}: OptionCardProps) {
+  const styles = useStyles(createStyles);
+  const name = useEntryName('board', option.text, index);
+  const isChosen = state === 'chosen';
+  const isDimmed = state === 'dimmed';
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={name}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={styles.button}>
+      <PlayerCard highlightWidth={isChosen ? 6 : 0}>
+        {/* Only the picture fades, so that a dimmed option's label stays readable. */}
+        <View
+          testID="option-picture"
+          style={[
+            styles.area,
+            isChosen && styles.chosenArea,
+            isDimmed && styles.dimmedArea,
+          ]}>
+          <Picture imageId={option.imageId} style={styles.picture} />
+        </View>
+        {option.text !== '' && (
+          <FittedCaption
+            variant={isNarrow ? 'label' : 'subtitle'}
+            color={isDimmed ? 'secondaryText' : 'text'}
+            weight={isDimmed ? 'regular' : 'semibold'}
+            align="center"
+            style={styles.label}>
+            {option.text}
+          </FittedCaption>
+        )}
+        {isChosen && (
+          <View style={styles.badge}>
+            <Icon icon={faCheck} size={16} color="onFill" />
+          </View>
+        )}
+      </PlayerCard>
+    </Touchable>
+  );
+}
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    button: {flex: 1},
+    area: {flex: 1, backgroundColor: pictureColors.surface},
+    chosenArea: {backgroundColor: pictureColors.selected},
+    dimmedArea: {opacity: 0.35},
+    picture: {flex: 1, padding: spacing.md},
+    label: {
+      padding: spacing.sm,
+      paddingBottom: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.divider,
+    },
+    badge: {
+      position: 'absolute',
+      top: spacing.md,
+      right: spacing.md,
+      padding: spacing.sm,
+      borderRadius: radii.round,
+      backgroundColor: colors.fill,
+    },
+  });

@@ -1,0 +1,28 @@
+import {useMutation} from '@tanstack/react-query';
+
+import {useRepositories} from '../context/RepositoriesContext';
+import {useServices} from '../context/ServicesContext';
+import {encodeWav} from '../domain/audio/wav';
+import type {PcmBuffer} from '../services/audio/Microphone';
+import {TEMPORARY_DIRECTORY} from '../services/files/FileStore';
+
+/** Stores a recording. A clip that no record comes to use is removed on a later launch. */
+export function useAddAudioClip() {
+  const {files, ids} = useServices();
+  const {audioClips} = useRepositories();
+
+  return useMutation({
+    mutationFn: async ({samples, sampleRate}: PcmBuffer) => {
+      const temporaryPath = `${TEMPORARY_DIRECTORY}/${ids.createId()}.wav`;
+      try {
+        await files.writeBytes(temporaryPath, encodeWav(samples, sampleRate));
+        return await audioClips.add({
+          temporaryPath,
+          durationMs: Math.round((samples.length / sampleRate) * 1000),
+        });
+      } finally {
+        await files.deleteFile(temporaryPath);
+      }
+    },
+  });
+}

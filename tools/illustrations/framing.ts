@@ -1,4 +1,5 @@
 /** The three layouts of an illustration: a cutout, a vignette and a close-up. */
+import {darkenColor} from '../rig/colors';
 import {
   clipGroup,
   createDocument,
@@ -6,6 +7,7 @@ import {
   createRectPath,
   fillPath,
   placeGroup,
+  strokePath,
   type Markup,
 } from '../rig/svg';
 import {ILLUSTRATION_SIZE} from './illustration';
@@ -20,7 +22,7 @@ export interface Frame {
 /** Frames of a child whose hips are at the origin. */
 export const PORTRAIT_FRAME: Frame = {x: 0, y: -168, size: 290};
 export const WAIST_UP_FRAME: Frame = {x: 0, y: -142, size: 336};
-export const TABLE_FRAME: Frame = {x: 0, y: -116, size: 380};
+export const TABLE_FRAME: Frame = {x: 0, y: -121, size: 380};
 export const ADULT_PORTRAIT_FRAME: Frame = {x: 0, y: -218, size: 290};
 export const ADULT_WAIST_UP_FRAME: Frame = {x: 0, y: -184, size: 350};
 const CLOSE_UP_FRAME: Frame = {x: 0, y: 0, size: 360};
@@ -32,13 +34,22 @@ export const BACKDROPS = {
   orange: '#ffe2c7',
   red: '#ffd9d6',
   purple: '#e8e0fa',
-  night: '#46548c',
 } as const;
 
-const DISC_RADIUS_RATIO = 0.49;
+const DISC_RADIUS_RATIO = 0.482;
+const RIM_WIDTH_RATIO = 0.009;
 
 function createDiscPath({x, y, size}: Frame): string {
   return createEllipsePath(x, y, size * DISC_RADIUS_RATIO);
+}
+
+/** The rim keeps a white object that the disc crops from merging with the page. */
+function drawDisc(frame: Frame, color: string): Markup {
+  const disc = createDiscPath(frame);
+  return [
+    strokePath(disc, darkenColor(color, 0.1), 2 * RIM_WIDTH_RATIO * frame.size),
+    fillPath(disc, color),
+  ];
 }
 
 /** Renders `content` alone, like an emoji. */
@@ -67,17 +78,17 @@ export function renderVignette(
   const upperHalf = createRectPath(x - size / 2, y - size / 2, size, size / 2);
   return renderCutout(
     frame,
-    fillPath(createDiscPath(frame), backdrop),
+    drawDisc(frame, backdrop),
     clipGroup(createDiscPath(frame) + upperHalf, content),
   );
 }
 
-/** Renders `content` inside a disc of radius 176 about the origin. */
+/** Renders `content` inside a disc of radius 174 about the origin. */
 export function renderCloseUp(backdrop: string, ...content: Markup[]): string {
   const disc = createDiscPath(CLOSE_UP_FRAME);
   return renderCutout(
     CLOSE_UP_FRAME,
-    fillPath(disc, backdrop),
+    drawDisc(CLOSE_UP_FRAME, backdrop),
     clipGroup(disc, content),
   );
 }

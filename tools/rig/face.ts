@@ -105,8 +105,8 @@ function drawEye(eyes: Eyes, outward: number, hasEyelashes: boolean): Markup {
       );
     case 'drowsy':
       return [
-        fillPath('M-8 1a8 8 0 0 0 16 0Z', COLORS.ink),
-        strokeLid('M-12 1H12'),
+        fillPath('M-8 1a8 9 0 0 0 16 0Z', COLORS.ink),
+        strokeLid(`M${-11 * outward} -1Q0 -1 ${12 * outward} 4`),
       ];
   }
 }

@@ -74,7 +74,7 @@ export function drawPose(
     ]),
     (layers.hasLegs ?? true) && [
       [pose.leftLeg, pose.rightLeg].map(leg => drawThigh(character, leg)),
-      drawHips(character, turn),
+      placeGroup({angle: lean}, drawHips(character, turn)),
       sidesFromFar.map(side =>
         drawLeg(
           character,
@@ -83,7 +83,8 @@ export function drawPose(
           turn,
         ),
       ),
-      character.outfit.bottom === 'skirt' && drawSkirt(character, turn),
+      character.outfit.bottom === 'skirt' &&
+        placeGroup({angle: lean}, drawSkirt(character, turn)),
     ],
     placeGroup({angle: lean}, drawTorso(character, turn), layers.onTorso),
     placeOnHead(drawHead(character, pose.face, headTurn), layers.onHead),

@@ -59,9 +59,9 @@ const DIGITS: Record<Exclude<HandShape, 'none'>, Digits> = {
   },
   grip: {fingers: CURLED_FINGERS, thumb: 'M-9 8Q-19 3 -18 -6'},
   point: {
-    fingers: [...CURLED_FINGERS.slice(0, 3), 'M-11 -4V-35'],
-    thumb: 'M-9 8Q-18 5 -17 -3',
-    crease: 'M-12 -5Q-6 -3 -3 2',
+    fingers: [...CURLED_FINGERS.slice(0, 3), 'M-11.5 -4L-14 -34'],
+    thumb: 'M-8 10Q-13 6 -12 0',
+    crease: 'M-15 -2Q-6 -6 1 -2Q3 4 -6 6',
   },
   thumbUp: {fingers: CURLED_FINGERS, thumb: 'M-8 6Q-20 2 -32 5'},
 };

@@ -27,6 +27,30 @@ function createLimbPath(root: Point, joint: Point, end: Point): string {
   return `M${root.join(' ')}L${curveStart.join(' ')}Q${joint.join(' ')} ${curveEnd.join(' ')}L${end.join(' ')}`;
 }
 
+/** Repaints the far part of a limb, so that its outline shows where the limb folds over itself. */
+function drawLowerSegment(
+  joint: Point,
+  end: Point,
+  color: string,
+  width: number,
+  outlineEnd = end,
+): Markup {
+  return [
+    strokePath(
+      createPolylinePath(interpolatePoint(joint, end, 0.35), outlineEnd),
+      getOutlineColor(color),
+      width + 2 * OUTLINE_WIDTH,
+      'butt',
+    ),
+    strokePath(
+      createPolylinePath(interpolatePoint(joint, end, 0.25), end),
+      color,
+      width,
+      'butt',
+    ),
+  ];
+}
+
 /** Draws a sleeve or a pant leg: open at `root`, where it joins the body, and hemmed at `end`. */
 function drawGarmentTube(
   root: Point,
@@ -46,6 +70,7 @@ function drawGarmentTube(
     ),
     strokePath(createLimbPath(root, joint, end), color, width, 'butt'),
     fillCircle(...root, width / 2, color),
+    drawLowerSegment(joint, end, color, width, outlineEnd),
   ];
 }
 
@@ -86,10 +111,13 @@ export function drawArm(
   if (character.outfit.top !== 'shortSleeves') {
     return drawGarmentTube(shoulder, elbow, wrist, color, sleeveWidth);
   }
-  const drawBareArm = (path: string) =>
-    drawTube(path, character.skinColor, armWidth * BARE_ARM_RATIO);
+  const bareWidth = armWidth * BARE_ARM_RATIO;
   return [
-    drawBareArm(createLimbPath(shoulder, elbow, wrist)),
+    drawTube(
+      createLimbPath(shoulder, elbow, wrist),
+      character.skinColor,
+      bareWidth,
+    ),
     drawGarmentTube(
       shoulder,
       interpolatePoint(shoulder, elbow, 0.5),
@@ -97,6 +125,7 @@ export function drawArm(
       color,
       sleeveWidth,
     ),
+    drawLowerSegment(elbow, wrist, character.skinColor, bareWidth),
   ];
 }
 

@@ -72,7 +72,7 @@ export const LEFT = -1;
 export const RIGHT = 1;
 export type Side = typeof LEFT | typeof RIGHT;
 
-const SHOULDER_DROP = 24;
+const SHOULDER_DROP = 26;
 /** A hand close to its shoulder is mostly in front of it, so the arm appears this much shorter. */
 const MIN_FORESHORTENING = 0.78;
 
@@ -85,7 +85,7 @@ function solveArm(
 ): ArmPose {
   const sideView = Math.abs(turn);
   const shoulderX =
-    side * interpolateNumber(body.torsoHalfWidth - 9, 14, sideView);
+    side * interpolateNumber(body.torsoHalfWidth - 9, 18, sideView);
   const shoulder = rotatePoint(
     [shoulderX, SHOULDER_DROP - body.torsoHeight],
     lean,

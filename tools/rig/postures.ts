@@ -69,7 +69,7 @@ export function createCrossLeggedPosture(character: Character): PoseOptions {
   const {legBoneLength: bone} = PROPORTIONS[character.age];
   const kneeX = 36 + bone * 0.7;
   return {
-    ...mirrorLegs({knee: [kneeX, 12], target: [-14, 32], footAngle: 38}),
+    ...mirrorLegs({knee: [kneeX, 12], target: [-22, 42], footAngle: 42}),
     ...mirrorArms({target: [kneeX - 2, -6]}),
   };
 }

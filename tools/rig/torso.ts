@@ -82,7 +82,7 @@ function drawNeckline({outfit, skinColor}: Character, top: number): Markup {
 
 /** Draws the seat of the pants, or a skirt, which the legs overlap. */
 export function drawHips(character: Character, turn: number): Markup {
-  const halfWidth = getHalfWidth(character, turn) - 3;
+  const halfWidth = getHalfWidth(character, turn) - 3 - 7 * Math.abs(turn);
   return drawFlatPath(
     createRectPath(-halfWidth, -24, 2 * halfWidth, 46, 20),
     character.outfit.bottomColor,

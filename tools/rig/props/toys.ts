@@ -137,17 +137,6 @@ export function drawPencil(placement: Placement): string {
   );
 }
 
-/** A jigsaw piece 80 wide with a knob on the right and on top. */
-export function drawJigsawPiece(color: string, placement: Placement): string {
-  return placeGroup(
-    placement,
-    drawPath(
-      'M-40 -40H-9C-24 -70 24 -70 9 -40H40V-9C70 -24 70 24 40 9V40H-40Z',
-      color,
-    ),
-  );
-}
-
 export function drawBalloon(color: string, placement: Placement): string {
   return placeGroup(
     placement,
@@ -155,5 +144,21 @@ export function drawBalloon(color: string, placement: Placement): string {
     drawFlatPath('M0 34L7 46H-7Z', color),
     drawEllipse(0, 0, 31, 38, color),
     strokePath('M-19 -8Q-18 -22 -7 -26', lightenColor(color, 0.6), 5),
+  );
+}
+
+/** Open scissors about their pivot, with the blades on the left. */
+export function drawScissors(placement: Placement): string {
+  const drawHalf = (angle: number) =>
+    placeGroup(
+      {angle},
+      drawPath('M-72 0Q-30 -13 14 -5V5Q-30 9 -72 0Z', COLORS.steel),
+      drawTube(`M14 0H26${createEllipsePath(42, 0, 16, 11)}`, COLORS.red, 7),
+    );
+  return placeGroup(
+    placement,
+    drawHalf(-22),
+    drawHalf(22),
+    fillCircle(0, 0, 4, COLORS.charcoal),
   );
 }

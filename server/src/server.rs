@@ -46,7 +46,7 @@ impl Server {
             cleanup_trigger: Notify::new(),
             tasks: TaskTracker::new(),
         });
-        let event_listener = events::connect_listener(config.database)
+        let event_listener = events::connect_listener(&config.database)
             .await
             .context("cannot listen for PostgreSQL notifications")?;
         let listener = TcpListener::bind(config.bind_address)
@@ -75,9 +75,12 @@ impl Server {
             state,
         } = self;
 
+        let database_options = state.pool.connect_options();
         let run_background_jobs = async {
             let jobs = futures_util::future::join(
-                state.events.forward_notifications(event_listener),
+                state
+                    .events
+                    .forward_notifications(event_listener, &database_options),
                 cleanup::schedule_cleanup(&state),
             );
             shutdown.run_until_cancelled(jobs).await;

@@ -45,15 +45,27 @@ pub async fn publish_event(
 }
 
 /// Connects the process's one listener, outside the pool that serves requests.
-pub async fn connect_listener(options: PgConnectOptions) -> sqlx::Result<PgListener> {
+pub async fn connect_listener(options: &PgConnectOptions) -> sqlx::Result<PgListener> {
     let pool = PgPoolOptions::new()
         .max_connections(1)
         .max_lifetime(None)
         .idle_timeout(None)
-        .connect_lazy_with(options);
+        .connect_lazy_with(options.clone());
     let mut listener = PgListener::connect_with(&pool).await?;
+    listener.eager_reconnect(false);
     listener.listen(CHANNEL_NAME).await?;
     Ok(listener)
+}
+
+async fn reconnect_listener(options: &PgConnectOptions) -> PgListener {
+    tracing::warn!("the connection for PostgreSQL notifications was lost");
+    loop {
+        tokio::time::sleep(RECONNECT_DELAY).await;
+        match connect_listener(options).await {
+            Ok(listener) => return listener,
+            Err(error) => tracing::warn!(%error, "cannot listen for PostgreSQL notifications"),
+        }
+    }
 }
 
 /// Distributes notifications to this instance's WebSockets.
@@ -86,19 +98,21 @@ impl EventHub {
         self.lock_senders().clear();
     }
 
-    /// Never returns. `listener` reconnects by itself.
-    pub async fn forward_notifications(&self, mut listener: PgListener) {
+    /// Never returns. When `listener` loses its connection, a new one is made from `options`.
+    pub async fn forward_notifications(
+        &self,
+        mut listener: PgListener,
+        options: &PgConnectOptions,
+    ) {
         loop {
-            match listener.try_recv().await {
-                Ok(Some(notification)) => self.dispatch_payload(notification.payload()),
-                // Notifications were lost with the connection, so clients must fetch the state again.
-                Ok(None) => self.disconnect_subscribers(),
-                Err(error) => {
-                    tracing::warn!(%error, "cannot receive PostgreSQL notifications");
-                    self.disconnect_subscribers();
-                    tokio::time::sleep(RECONNECT_DELAY).await;
-                }
+            while let Ok(Some(notification)) = listener.try_recv().await {
+                self.dispatch_payload(notification.payload());
             }
+            // Notifications are lost until the listener is back, so every client that is connected
+            // now, or connects meanwhile, must reconnect and fetch the state again.
+            self.disconnect_subscribers();
+            listener = reconnect_listener(options).await;
+            self.disconnect_subscribers();
         }
     }
 

@@ -52,11 +52,17 @@ export function setHighThreshold(
   return {lowDb, highDb};
 }
 
+/** Each zone's share of the meter's height. */
+export const ZONE_SHARES: Record<VolumeZone, number> = {
+  tooQuiet: 0.25,
+  justRight: 0.5,
+  tooLoud: 0.25,
+};
 const QUIET_ZONE_RANGE_DB = 20;
 const LOUD_ZONE_RANGE_DB = 12;
 
 /**
- * Maps a level to the meter, from 0 to 1. Each zone takes a third whatever the
+ * Maps a level to the meter, from 0 to 1. A zone's share does not depend on the
  * thresholds, so the top of the bar is always beside the zone that it is in.
  */
 export function getMeterRatio(
@@ -65,11 +71,11 @@ export function getMeterRatio(
 ): number {
   const getFill = (fromDb: number, toDb: number) =>
     clampValue((levelDb - fromDb) / (toDb - fromDb), 0, 1);
+  const maxDb = Math.min(0, highDb + LOUD_ZONE_RANGE_DB);
   return (
-    (getFill(lowDb - QUIET_ZONE_RANGE_DB, lowDb) +
-      getFill(lowDb, highDb) +
-      getFill(highDb, Math.min(0, highDb + LOUD_ZONE_RANGE_DB))) /
-    3
+    ZONE_SHARES.tooQuiet * getFill(lowDb - QUIET_ZONE_RANGE_DB, lowDb) +
+    ZONE_SHARES.justRight * getFill(lowDb, highDb) +
+    ZONE_SHARES.tooLoud * getFill(highDb, maxDb)
   );
 }
 

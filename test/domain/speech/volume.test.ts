@@ -96,8 +96,8 @@ describe('zones and thresholds', () => {
 
   test.each([
     [-100, 0],
-    [-40, 1 / 3],
-    [-15, 2 / 3],
+    [-40, 0.25],
+    [-15, 0.75],
     [0, 1],
   ])('%d dBFS fills the meter to %d', (levelDb, ratio) => {
     expect(getMeterRatio(levelDb, DEFAULT_THRESHOLDS)).toBeCloseTo(ratio);

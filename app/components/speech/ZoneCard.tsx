@@ -1,0 +1,99 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+
+import {useTheme} from '../../context/ThemeContext';
+import {ZONE_SHARES, type VolumeZone} from '../../domain/speech/volume';
+import {radii, spacing, TRANSITION_MS} from '../../styles/metrics';
+import {AppText} from '../AppText';
+import {Picture} from '../Picture';
+
+export const zoneLooks = {
+  tooLoud: {imageId: 'lion', color: 'danger'},
+  justRight: {imageId: 'cat', color: 'success'},
+  tooQuiet: {imageId: 'mouse', color: 'accent'},
+} as const;
+
+const LISTENING_LOOK = {imageId: 'ear', color: 'secondaryText'} as const;
+
+/** In a shorter window the middle card has no room for its label under its picture. */
+const MIN_STACKED_WINDOW_HEIGHT = 600;
+
+interface ZoneCardProps {
+  zone: VolumeZone;
+  /** While this is null, the middle card reads "Listening". */
+  currentZone: VolumeZone | null;
+}
+
+export function ZoneCard({zone, currentZone}: ZoneCardProps) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const windowHeight = useWindowDimensions().height;
+  const isMiddle = zone === 'justRight';
+  const isStacked = isMiddle && windowHeight >= MIN_STACKED_WINDOW_HEIGHT;
+  const isListening = isMiddle && currentZone === null;
+  const isCurrent = zone === currentZone;
+  const isEmphasized = isCurrent || isListening;
+  const {imageId, color} = isListening ? LISTENING_LOOK : zoneLooks[zone];
+
+  const pictureStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isEmphasized ? 1 : 0.5, {duration: TRANSITION_MS}),
+    transform: [
+      {scale: withTiming(isCurrent ? 1 : 0.7, {duration: TRANSITION_MS})},
+    ],
+  }));
+
+  return (
+    <View style={[styles.cell, {flex: ZONE_SHARES[zone]}]}>
+      <View
+        style={[
+          styles.card,
+          isStacked && styles.stackedCard,
+          {
+            backgroundColor: `${colors[color]}1a`,
+            borderColor: isCurrent ? colors[color] : 'transparent',
+          },
+        ]}>
+        <Animated.View
+          style={[
+            isStacked ? styles.topPicture : styles.sidePicture,
+            pictureStyle,
+          ]}>
+          <Picture imageId={imageId} style={styles.picture} />
+        </Animated.View>
+        <AppText
+          role={isEmphasized ? 'status' : undefined}
+          aria-hidden={!isEmphasized}
+          variant={isStacked ? 'title' : 'subtitle'}
+          weight={isCurrent ? 'bold' : 'medium'}
+          color={isCurrent ? 'text' : 'secondaryText'}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}>
+          {isListening
+            ? t('speech.listening')
+            : t(`speech.volume.zones.${zone}`)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {flexBasis: 0},
+  card: {
+    position: 'absolute',
+    inset: 0,
+    marginVertical: 3,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radii.dialog,
+    borderWidth: 4,
+  },
+  stackedCard: {flexDirection: 'column', gap: spacing.xs, padding: spacing.md},
+  topPicture: {flex: 1, alignSelf: 'stretch'},
+  sidePicture: {width: '34%', alignSelf: 'stretch'},
+  picture: {flex: 1},
+  label: {flexShrink: 1},
+});

@@ -9,8 +9,8 @@ const CENTER = CANVAS_SIZE / 2;
 const BRAND_BLUE = '#0077b6';
 const WHITE = '#ffffff';
 const LIGHT_COLOR = '#ffc93c';
-const LIGHT_CENTER = {x: 694, y: 336};
-const RAY_ANGLES = [-135, -90, -45, 0, 45, 90];
+const LIGHT_CENTER = {x: 690, y: 330};
+const RAY_ANGLES = [-90, -45, 0, 45, 90];
 
 /** Three steps that rise to a light. */
 function drawEmblem(lightColor: string): string {
@@ -19,11 +19,7 @@ function drawEmblem(lightColor: string): string {
     angle => `<path d="M0 -146V-176" transform="rotate(${angle})"/>`,
   ).join('');
   return `
-    <g fill="${WHITE}">
-      <rect x="172" y="742" width="652" height="108" rx="40"/>
-      <rect x="368" y="614" width="456" height="108" rx="40"/>
-      <rect x="564" y="486" width="260" height="108" rx="40"/>
-    </g>
+    <path d="M196 824V756H392V628H588V500H792V824Z" fill="${WHITE}" stroke="${WHITE}" stroke-width="64" stroke-linejoin="round"/>
     <g transform="translate(${x} ${y})" stroke="${lightColor}" stroke-width="36" stroke-linecap="round">
       <circle r="102" fill="${lightColor}" stroke="none"/>${rays}
     </g>`;

@@ -23,8 +23,6 @@ export interface Frame {
 export const PORTRAIT_FRAME: Frame = {x: 0, y: -168, size: 290};
 export const WAIST_UP_FRAME: Frame = {x: 0, y: -142, size: 336};
 export const TABLE_FRAME: Frame = {x: 0, y: -121, size: 380};
-export const ADULT_PORTRAIT_FRAME: Frame = {x: 0, y: -218, size: 290};
-export const ADULT_WAIST_UP_FRAME: Frame = {x: 0, y: -184, size: 350};
 const CLOSE_UP_FRAME: Frame = {x: 0, y: 0, size: 360};
 
 export const BACKDROPS = {

@@ -77,6 +77,11 @@ export function getShadowColor(color: string): string {
   return darkenColor(color, 0.13);
 }
 
+/** Darker than a derived tone, so that a white object stays visible on a white page. */
+const PORCELAIN_OUTLINE_COLOR = '#7890ac';
+
 export function getOutlineColor(color: string): string {
-  return darkenColor(color, 0.42);
+  return color === COLORS.porcelain
+    ? PORCELAIN_OUTLINE_COLOR
+    : darkenColor(color, 0.42);
 }

@@ -7,6 +7,7 @@ import {
   drawCircle,
   drawFlatPath,
   drawPath,
+  drawSymmetric,
   fadeGroup,
   fillCircle,
   fillEllipse,
@@ -204,3 +205,9 @@ export function drawSoapBubble([x, y, radius]: Circle): Markup {
 export function drawFloorShadow(x: number, y: number, radius: number): string {
   return fadeGroup(0.12, fillEllipse(x, y, radius, 11, COLORS.navy));
 }
+
+/** In head coordinates, for the `onHead` layer of a figure. */
+export const FLUSHED_CHEEKS = fadeGroup(
+  0.45,
+  drawSymmetric(fillEllipse(-44, 30, 19, 14, COLORS.red)),
+);

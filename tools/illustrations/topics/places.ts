@@ -1,18 +1,18 @@
-import {BEN, IVY, MIA} from '../rig/cast';
-import {COLORS, darkenColor} from '../rig/colors';
-import {FACES} from '../rig/face';
-import {drawFigure} from '../rig/figure';
-import {mirrorArms} from '../rig/postures';
-import {drawTabletop} from '../rig/props/furniture';
-import {drawSun, drawTree, GRASS_COLOR} from '../rig/props/nature';
+import {BEN, IVY, MIA} from '../../rig/cast';
+import {COLORS, darkenColor} from '../../rig/colors';
+import {FACES} from '../../rig/face';
+import {drawFigure} from '../../rig/figure';
+import {mirrorArms} from '../../rig/postures';
+import {drawTabletop} from '../../rig/props/furniture';
+import {drawSun, drawTree, GRASS_COLOR} from '../../rig/props/nature';
 import {
   drawApple,
   drawFork,
   drawKnife,
   drawPlate,
   drawSpaghetti,
-} from '../rig/props/tableware';
-import {drawBalloon, drawOpenBook} from '../rig/props/toys';
+} from '../../rig/props/tableware';
+import {drawBalloon, drawOpenBook} from '../../rig/props/toys';
 import {
   createEllipsePath,
   createRectPath,
@@ -28,14 +28,14 @@ import {
   placeGroup,
   strokePath,
   type Markup,
-} from '../rig/svg';
+} from '../../rig/svg';
 import {
   BACKDROPS,
   renderCloseUp,
   renderCutout,
   renderVignette,
-} from './framing';
-import type {Illustration} from './illustration';
+} from '../framing';
+import type {Illustration} from '../illustration';
 
 const BOOK_COLORS = [
   COLORS.red,
@@ -84,6 +84,7 @@ export const placeIllustrations: Illustration[] = [
     name: 'Park',
     tags: ['place', 'play'],
     keywords: ['go to the park', 'outside', 'outdoors', 'go outside'],
+    // Back to front: sun, grass, path, trees, bench.
     renderSvg: () =>
       renderCloseUp(
         BACKDROPS.blue,
@@ -108,6 +109,7 @@ export const placeIllustrations: Illustration[] = [
       'choose a book',
       'book corner',
     ],
+    // Back to front: bookcase, shelves, child.
     renderSvg: () =>
       renderCutout(
         {x: 20, y: -2, size: 374},
@@ -145,6 +147,7 @@ export const placeIllustrations: Illustration[] = [
       'go to the shops',
       'groceries',
     ],
+    // Back to front: wall, sign, door, window, awning, groceries, cart.
     renderSvg: () =>
       renderCutout(
         {x: 0, y: 5, size: 361},
@@ -182,6 +185,7 @@ export const placeIllustrations: Illustration[] = [
     name: 'Restaurant',
     tags: ['place', 'food'],
     keywords: ['eat out', 'cafe', 'go out to eat', 'diner'],
+    // Back to front: wall, window, awning, sign, chairs, table, meal.
     renderSvg: () =>
       renderCutout(
         {x: 0, y: -25, size: 387},
@@ -215,6 +219,7 @@ export const placeIllustrations: Illustration[] = [
     name: 'Birthday party',
     tags: ['place', 'play'],
     keywords: ['birthday', 'my birthday', 'happy birthday', 'blow out candles'],
+    // Back to front: balloons, children, table, plate, candles, cake.
     renderSvg: () =>
       renderVignette(
         {x: 0, y: -140, size: 450},

@@ -1,16 +1,18 @@
 /** The steps of using the toilet, all with one child, who is covered in every picture. */
-import {RAVI} from '../rig/cast';
-import {changeOutfit} from '../rig/character';
-import {drawCloseUpHand} from '../rig/closeUp';
-import {COLORS, getOutlineColor, lightenColor} from '../rig/colors';
-import {FACES} from '../rig/face';
-import {drawFigure, type FigureLayers} from '../rig/figure';
-import {RIGHT, type PoseOptions} from '../rig/pose';
-import {createSittingPosture, mirrorArms} from '../rig/postures';
-import {drawSideToilet, drawToiletRoll} from '../rig/props/plumbing';
-import {drawArrow, drawFloorShadow} from '../rig/props/symbols';
+import {RAVI} from '../../rig/cast';
+import {changeOutfit} from '../../rig/character';
+import {drawCloseUpHand} from '../../rig/closeUp';
+import {COLORS, getOutlineColor, lightenColor} from '../../rig/colors';
+import {FACES} from '../../rig/face';
+import {drawFigure, type FigureLayers} from '../../rig/figure';
+import {RIGHT, type PoseOptions} from '../../rig/pose';
+import {createSittingPosture, mirrorArms} from '../../rig/postures';
+import {drawSideToilet, drawToiletRoll} from '../../rig/props/plumbing';
+import {drawArrow, drawFloorShadow, drawStar} from '../../rig/props/symbols';
 import {
+  clipGroup,
   createEllipsePath,
+  createRectPath,
   drawCircle,
   drawEllipse,
   drawFlatPath,
@@ -18,12 +20,14 @@ import {
   drawRect,
   drawSymmetric,
   drawTube,
+  fillPath,
+  fillRect,
   placeGroup,
   strokePath,
   type Markup,
-} from '../rig/svg';
-import {BACKDROPS, renderCloseUp, renderCutout} from './framing';
-import type {Illustration} from './illustration';
+} from '../../rig/svg';
+import {BACKDROPS, renderCloseUp, renderCutout} from '../framing';
+import type {Illustration} from '../illustration';
 
 const CHILD_IN_UNDERWEAR = changeOutfit(RAVI, {
   bottom: 'shorts',
@@ -61,9 +65,26 @@ function drawChildMovingPants(
   ];
 }
 
+/** The wall sets the white toilet apart from the page. */
+function drawTiledWall(): Markup {
+  const wall = createRectPath(-186, -250, 432, 386, 40);
+  return [
+    fillPath(wall, BACKDROPS.blue),
+    clipGroup(
+      wall,
+      strokePath(
+        'M-186 -120H246M-186 -48H246M-186 24H246M-114 -120V96M-42 -120V96M30 -120V96M102 -120V96M174 -120V96',
+        COLORS.white,
+        3,
+      ),
+      fillRect(-186, 96, 432, 40, COLORS.lightBlue),
+    ),
+  ];
+}
+
 function drawChildOnToilet(options: PoseOptions & FigureLayers = {}): Markup {
   return [
-    drawFloorShadow(0, 124, 120),
+    drawTiledWall(),
     drawFigure(CHILD_IN_UNDERWEAR, {
       ...createSittingPosture(RAVI, RIGHT),
       leftLeg: {knee: [74, 0], target: [82, 96]},
@@ -112,7 +133,7 @@ export const toiletingIllustrations: Illustration[] = [
       'poo',
     ],
     renderSvg: () =>
-      renderCutout({x: 9, y: -79, size: 451}, drawChildOnToilet()),
+      renderCutout({x: 30, y: -78, size: 455}, drawChildOnToilet()),
   },
   {
     id: 'wipe',
@@ -126,7 +147,7 @@ export const toiletingIllustrations: Illustration[] = [
     ],
     renderSvg: () =>
       renderCutout(
-        {x: 59, y: -79, size: 451},
+        {x: 30, y: -78, size: 457},
         drawChildOnToilet({
           leftArm: {target: [-52, -22], elbow: [-58, -72], hand: 'grip'},
           inHands: placeGroup(
@@ -137,7 +158,7 @@ export const toiletingIllustrations: Illustration[] = [
             ),
           ),
         }),
-        drawToiletRoll({x: 176, y: -126, scale: 1.6}),
+        drawToiletRoll({x: 172, y: -126, scale: 1.5}),
       ),
   },
   {
@@ -163,6 +184,7 @@ export const toiletingIllustrations: Illustration[] = [
     name: 'Flush toilet',
     tags: ['routine'],
     keywords: ['flush', 'flush the toilet', 'flush the loo', 'pull the chain'],
+    // Back to front: tank, lid, bowl, seat, water, swirl, lever, arrow, hand.
     renderSvg: () =>
       renderCloseUp(
         BACKDROPS.green,
@@ -192,6 +214,28 @@ export const toiletingIllustrations: Illustration[] = [
           scale: 2,
           isMirrored: true,
         }),
+      ),
+  },
+  {
+    id: 'diaper',
+    name: 'Diaper',
+    tags: ['routine', 'clothes'],
+    keywords: ['nappy', 'change diaper', 'change nappy', 'training pants'],
+    // Back to front: back of the waist, front, tabs, star.
+    renderSvg: () =>
+      renderCutout(
+        {x: 0, y: 13, size: 263},
+        drawPath('M-116 -70Q0 -96 116 -70V-40H-116Z', COLORS.steel),
+        drawPath(
+          'M-118 -66Q0 -44 118 -66L122 0C88 10 78 40 76 64C60 124 -60 124 -76 64C-78 40 -88 10 -122 0Z',
+          COLORS.porcelain,
+          strokePath('M-122 -58Q0 -36 122 -58', COLORS.water, 18),
+          drawSymmetric(
+            strokePath('M122 0C88 10 78 40 76 68', COLORS.water, 22),
+          ),
+        ),
+        drawSymmetric(drawRect(72, -40, 50, 22, COLORS.yellow, 9)),
+        drawStar(COLORS.yellow, {y: 12, scale: 1.2}),
       ),
   },
 ];

@@ -1,22 +1,21 @@
 /** The steps of washing hands, all with one child's hands. */
-import {RAVI} from '../rig/cast';
-import {drawCloseUpHand} from '../rig/closeUp';
-import {COLORS, darkenColor} from '../rig/colors';
+import {RAVI} from '../../rig/cast';
+import {drawCloseUpHand} from '../../rig/closeUp';
+import {COLORS, darkenColor} from '../../rig/colors';
 import {
   drawBasin,
   drawFaucet,
   drawTowel,
   drawWaterStream,
-} from '../rig/props/plumbing';
+} from '../../rig/props/plumbing';
 import {
   drawCurvedArrow,
   drawDrop,
   drawFoam,
   drawSoapBubble,
-} from '../rig/props/symbols';
+} from '../../rig/props/symbols';
 import {
   createEllipsePath,
-  drawCircle,
   drawFlatPath,
   drawPath,
   drawRect,
@@ -26,9 +25,9 @@ import {
   placeGroup,
   strokePath,
   type Placement,
-} from '../rig/svg';
-import {BACKDROPS, renderCloseUp, renderCutout} from './framing';
-import type {Illustration} from './illustration';
+} from '../../rig/svg';
+import {BACKDROPS, renderCloseUp} from '../framing';
+import type {Illustration} from '../illustration';
 
 function drawSoapDispenser(placement: Placement): string {
   return placeGroup(
@@ -88,6 +87,7 @@ export const handwashingIllustrations: Illustration[] = [
       'hand soap',
       'hand wash',
     ],
+    // Back to front: dispenser, hands, drop of soap, foam.
     renderSvg: () =>
       renderCloseUp(
         BACKDROPS.blue,
@@ -178,6 +178,7 @@ export const handwashingIllustrations: Illustration[] = [
     name: 'Turn off water',
     tags: ['routine'],
     keywords: ['turn off tap', 'turn off faucet', 'water off', 'tap off'],
+    // Back to front: basin, faucet, hand, arrow, crossed-out drop.
     renderSvg: () =>
       renderCloseUp(
         BACKDROPS.red,
@@ -211,6 +212,7 @@ export const handwashingIllustrations: Illustration[] = [
     name: 'Dry hands',
     tags: ['routine'],
     keywords: ['drying hands', 'wipe hands', 'hand towel', 'dry my hands'],
+    // Back to front: rail, towel, folds, hands.
     renderSvg: () =>
       renderCloseUp(
         BACKDROPS.yellow,
@@ -231,20 +233,6 @@ export const handwashingIllustrations: Illustration[] = [
           }),
           drawDrop({x: 122, y: -40, scale: 1.2}),
         ),
-      ),
-  },
-  {
-    id: 'towel',
-    name: 'Towel',
-    tags: ['routine', 'home'],
-    keywords: ['bath towel', 'hang up towel', 'get towel'],
-    renderSvg: () =>
-      renderCutout(
-        {x: 0, y: 113, size: 315},
-        drawTube('M-130 0H130', COLORS.steel, 13),
-        drawSymmetric(drawCircle(132, 0, 15, COLORS.steel)),
-        drawTowel(darkenColor(COLORS.blue, 0.18), 176, 256, {x: 10, y: -14}),
-        drawTowel(COLORS.blue, 182, 214, {x: -6, y: -16}),
       ),
   },
 ];

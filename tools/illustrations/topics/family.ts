@@ -1,25 +1,11 @@
-import {
-  ANA,
-  DAD,
-  GRANDMA,
-  GRANDPA,
-  LEO,
-  MIA,
-  MOM,
-  RAVI,
-  SAM,
-  TEACHER,
-  ZOE,
-} from '../rig/cast';
-import {changeOutfit, type Character} from '../rig/character';
-import {COLORS, SKIN_TONES} from '../rig/colors';
-import {FACES} from '../rig/face';
-import {drawFigure} from '../rig/figure';
-import {drawHead} from '../rig/head';
-import {RIGHT} from '../rig/pose';
-import {createSittingPosture, mirrorArms, mirrorLegs} from '../rig/postures';
-import {drawChalkboard, drawWheelchair} from '../rig/props/furniture';
-import {drawFloorShadow, drawGlyph, drawHeart} from '../rig/props/symbols';
+import {ANA, DAD, GRANDMA, GRANDPA, MIA, MOM, RAVI, SAM} from '../../rig/cast';
+import {changeOutfit, type Character} from '../../rig/character';
+import {COLORS, SKIN_TONES} from '../../rig/colors';
+import {FACES} from '../../rig/face';
+import {drawFigure} from '../../rig/figure';
+import {drawHead} from '../../rig/head';
+import {mirrorArms, mirrorLegs} from '../../rig/postures';
+import {drawFloorShadow, drawHeart} from '../../rig/props/symbols';
 import {
   createEllipsePath,
   drawCircle,
@@ -28,9 +14,9 @@ import {
   fillCircle,
   placeGroup,
   type Markup,
-} from '../rig/svg';
-import {BACKDROPS, renderCutout, renderVignette, type Frame} from './framing';
-import type {Illustration} from './illustration';
+} from '../../rig/svg';
+import {BACKDROPS, renderCutout, renderVignette, type Frame} from '../framing';
+import type {Illustration} from '../illustration';
 
 const BABY: Character = {
   ...changeOutfit(MIA, {
@@ -48,6 +34,8 @@ const PEARL_NECKLACE = [-30, -18, -6, 6, 18, 30].map(x =>
   drawCircle(x, -146 - (x * x) / 42, 5, COLORS.porcelain),
 );
 
+const SIBLINGS_FRAME: Frame = {x: 44, y: -150, size: 350};
+
 /** The small child shows that the adult is a parent. */
 function drawParentWithChild(parent: Character, child: Character): Markup {
   return [
@@ -63,19 +51,18 @@ function drawParentWithChild(parent: Character, child: Character): Markup {
   ];
 }
 
-const SIBLINGS_FRAME: Frame = {x: 22, y: -156, size: 310};
-
+/** The sibling stands behind and is smaller, so that the picture names `subject`. */
 function drawSiblings(subject: Character, sibling: Character): Markup {
   return [
-    drawFigure(subject, {face: FACES.happy, headTilt: 4}),
     placeGroup(
-      {x: 88, y: -6, scale: 0.5},
-      drawFigure(sibling, {face: FACES.calm, headTilt: -10}),
+      {x: 126, y: 16, scale: 0.62},
+      drawFigure(sibling, {headTurn: -0.4}),
     ),
+    drawFigure(subject, {face: FACES.happy}),
   ];
 }
 
-export const peopleIllustrations: Illustration[] = [
+export const familyIllustrations: Illustration[] = [
   {
     id: 'mom',
     name: 'Mom',
@@ -132,6 +119,7 @@ export const peopleIllustrations: Illustration[] = [
     name: 'Baby',
     tags: ['people'],
     keywords: ['infant', 'new baby', 'baby brother', 'baby sister'],
+    // Back to front: body, enlarged head, pacifier.
     renderSvg: () =>
       renderCutout(
         {x: 0, y: -105, size: 343},
@@ -155,7 +143,7 @@ export const peopleIllustrations: Illustration[] = [
     id: 'grandma',
     name: 'Grandma',
     tags: ['people'],
-    keywords: ['grandmother', 'granny', 'nana', 'gran', 'nan'],
+    keywords: ['grandmother', 'granny', 'nana', 'gran'],
     renderSvg: () =>
       renderVignette(
         {x: 0, y: -222, size: 290},
@@ -177,72 +165,6 @@ export const peopleIllustrations: Illustration[] = [
             fillCircle(0, y, 4.5, COLORS.cream),
           ),
         }),
-      ),
-  },
-  {
-    id: 'teacher',
-    name: 'Teacher',
-    tags: ['people', 'school'],
-    keywords: ['my teacher', 'teaching assistant', 'aide', 'tutor'],
-    renderSvg: () =>
-      renderVignette(
-        {x: 64, y: -196, size: 370},
-        BACKDROPS.yellow,
-        drawChalkboard(
-          176,
-          136,
-          {x: 152, y: -254},
-          (['A', 'B', 'C'] as const).map((letter, index) =>
-            drawGlyph(letter, COLORS.white, {x: (index - 1) * 46, y: -10}),
-          ),
-        ),
-        drawFigure(TEACHER, {
-          face: FACES.happy,
-          headTurn: 0.2,
-          rightArm: {target: [118, -134], elbow: [84, -90], hand: 'grip'},
-          inHands: drawTube('M106 -112L160 -226', COLORS.wood, 6),
-        }),
-      ),
-  },
-  {
-    id: 'friends',
-    name: 'Friends',
-    tags: ['people', 'play'],
-    keywords: [
-      'friend',
-      'classmates',
-      'play with friends',
-      'play date',
-      'playdate',
-      'children',
-    ],
-    renderSvg: () =>
-      renderCutout(
-        {x: 0, y: -95, size: 517},
-        drawFloorShadow(0, 140, 220),
-        placeGroup(
-          {x: -112, y: 12},
-          drawFigure(ZOE, {
-            ...createSittingPosture(ZOE, RIGHT),
-            headTurn: 0.5,
-            face: FACES.happy,
-            rightArm: {target: [116, -78], isBehind: false},
-            behind: drawWheelchair().frame,
-            underArms: drawWheelchair().wheel,
-          }),
-        ),
-        placeGroup(
-          {x: 116},
-          drawFigure(
-            {...LEO, earDefendersColor: COLORS.blue},
-            {
-              face: FACES.laughing,
-              headTurn: -0.3,
-              leftArm: {target: [-104, -62], hand: 'grip'},
-            },
-          ),
-        ),
-        drawHeart({x: 0, y: -312, scale: 1.2}),
       ),
   },
   {

@@ -1,22 +1,18 @@
-/** Indoor play. */
-import {RAVI, SAM, ZOE} from '../rig/cast';
-import {changeOutfit} from '../rig/character';
-import {drawCloseUpHand} from '../rig/closeUp';
-import {COLORS, getOutlineColor} from '../rig/colors';
-import {FACES} from '../rig/face';
-import {drawFigure} from '../rig/figure';
-import {createCrossLeggedPosture} from '../rig/postures';
-import {drawSun, GRASS_COLOR} from '../rig/props/nature';
+import {RAVI, SAM, ZOE} from '../../rig/cast';
+import {drawCloseUpHand} from '../../rig/closeUp';
+import {COLORS} from '../../rig/colors';
+import {FACES} from '../../rig/face';
+import {drawFigure} from '../../rig/figure';
+import {createCrossLeggedPosture} from '../../rig/postures';
+import {drawSun, GRASS_COLOR} from '../../rig/props/nature';
 import {
-  drawFloorShadow,
   drawGlyph,
   drawMusicNote,
   drawSoapBubble,
-} from '../rig/props/symbols';
-import {drawBlock, drawTeddy, drawToyCar} from '../rig/props/toys';
+} from '../../rig/props/symbols';
+import {drawBlock, drawTeddy, drawToyCar} from '../../rig/props/toys';
 import {
   clipGroup,
-  createCirclesPath,
   createEllipsePath,
   drawEllipse,
   drawPath,
@@ -27,17 +23,17 @@ import {
   fillRect,
   placeGroup,
   strokePath,
-} from '../rig/svg';
-import {STAR_PATH} from '../rig/torso';
+} from '../../rig/svg';
+import {STAR_PATH} from '../../rig/torso';
 import {
   BACKDROPS,
   renderCloseUp,
   renderCutout,
   renderVignette,
-} from './framing';
-import type {Illustration} from './illustration';
+} from '../framing';
+import type {Illustration} from '../illustration';
 
-export const playIllustrations: Illustration[] = [
+export const indoorPlayIllustrations: Illustration[] = [
   {
     id: 'play',
     name: 'Play',
@@ -77,6 +73,7 @@ export const playIllustrations: Illustration[] = [
       'play with blocks',
       'tower',
     ],
+    // Back to front: arch, letter blocks, roof.
     renderSvg: () =>
       renderCutout(
         {x: -2, y: -8, size: 233},
@@ -104,6 +101,7 @@ export const playIllustrations: Illustration[] = [
     name: 'Puzzle',
     tags: ['play'],
     keywords: ['jigsaw', 'jigsaw puzzle', 'do a puzzle', 'puzzles'],
+    // Back to front: tray, picture, seams, gap, last piece.
     renderSvg: () => {
       const lastPiece =
         'M0 0H38C24 -32 76 -32 62 0H100V100H0V62C-32 76 -32 24 0 38Z';
@@ -134,6 +132,7 @@ export const playIllustrations: Illustration[] = [
     name: 'Bubbles',
     tags: ['play'],
     keywords: ['blow bubbles', 'blowing bubbles', 'bubble wand'],
+    // Back to front: child, wand, bubbles.
     renderSvg: () =>
       renderVignette(
         {x: 56, y: -156, size: 340},
@@ -172,6 +171,7 @@ export const playIllustrations: Illustration[] = [
       'cartoons',
       'telly',
     ],
+    // Back to front: TV, its picture, cabinet, cushion, child.
     renderSvg: () =>
       renderCutout(
         {x: 122, y: -120, size: 499},
@@ -202,6 +202,7 @@ export const playIllustrations: Illustration[] = [
       'play on tablet',
       'device',
     ],
+    // Back to front: case, bezel, screen, app tiles, their symbols, hand.
     renderSvg: () =>
       renderCloseUp(
         BACKDROPS.yellow,
@@ -234,69 +235,6 @@ export const playIllustrations: Illustration[] = [
         drawMusicNote(COLORS.white, {x: 64, y: -41, scale: 0.65}),
         drawGlyph('A', COLORS.white, {x: -69, y: 25, scale: 0.7}),
         drawCloseUpHand(SAM, 'point', {x: 58, y: 88, angle: -26, scale: 2.1}),
-      ),
-  },
-  {
-    id: 'dance',
-    name: 'Dance',
-    tags: ['play'],
-    keywords: ['dancing', 'dance party', 'dance time', 'dance break'],
-    renderSvg: () =>
-      renderCutout(
-        {x: -4, y: -82, size: 491},
-        drawFloorShadow(0, 140, 100),
-        drawFigure(changeOutfit(ZOE, {bottom: 'skirt'}), {
-          face: FACES.laughing,
-          lean: -8,
-          headTilt: -6,
-          rightArm: {target: [112, -206], elbow: [90, -136], hand: 'open'},
-          leftArm: {target: [-162, -92], elbow: [-106, -70], hand: 'open'},
-          leftLeg: {target: [-16, 116]},
-          rightLeg: {target: [96, 84], knee: [52, 48], footAngle: -34},
-        }),
-        drawMusicNote(COLORS.blue, {x: -176, y: -210, angle: -12, scale: 1.4}),
-        drawMusicNote(COLORS.orange, {x: 160, y: -70, angle: 12, scale: 1.4}),
-      ),
-  },
-  {
-    id: 'play-dough',
-    name: 'Play dough',
-    tags: ['play'],
-    keywords: ['playdough', 'clay', 'modeling clay', 'plasticine', 'putty'],
-    renderSvg: () =>
-      renderCutout(
-        {x: 2, y: -2, size: 266},
-        [
-          {x: -58, color: COLORS.blue},
-          {x: 58, color: COLORS.green},
-        ].map(({x, color}) =>
-          placeGroup(
-            {x, y: -50},
-            drawPath(
-              createCirclesPath([
-                [-18, -42, 22],
-                [14, -48, 26],
-              ]),
-              color,
-            ),
-            drawPath('M-44 -32H44L36 44H-36Z', COLORS.porcelain),
-            drawRect(-49, -38, 98, 15, color),
-            fillCircle(0, 10, 18, color),
-          ),
-        ),
-        drawPath(
-          'M-122 62C-126 14 -60 6 -10 14C50 4 96 24 92 66C86 112 20 106 -20 108C-70 114 -118 104 -122 62Z',
-          COLORS.pink,
-        ),
-        placeGroup(
-          {x: -62, y: 62, scale: 1.45},
-          fillPath(STAR_PATH, getOutlineColor(COLORS.pink)),
-        ),
-        placeGroup(
-          {x: 52, y: 62, angle: -38},
-          drawTube('M-86 0H86', COLORS.brown, 12),
-          drawRect(-58, -18, 116, 36, COLORS.wood, 9),
-        ),
       ),
   },
 ];

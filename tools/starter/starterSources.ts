@@ -1,3 +1,4 @@
+import path from 'node:path';
 import type {Illustration} from '../illustrations/illustration';
 import {illustrations} from '../illustrations/index';
 import {listPhotoSources} from '../photos/photos';
@@ -5,7 +6,15 @@ import {storyScenes} from '../storyScenes/index';
 import {encodeWebp} from './encodeWebp';
 import {FEATURED_IDS} from './featuredIds';
 import type {ImageSource} from './imageSource';
+import {readTable, splitList} from './readTable';
 import {listSymbolSources} from './symbols';
+
+/** More ways in which caregivers name our illustrations, for suggestions. */
+const extraKeywordsById = new Map(
+  readTable(path.join(__dirname, 'extraKeywords.tsv'), ['id', 'keywords']).map(
+    row => [row.id, splitList(row.keywords)],
+  ),
+);
 
 function createIllustrationSource(illustration: Illustration): ImageSource {
   return {
@@ -13,7 +22,12 @@ function createIllustrationSource(illustration: Illustration): ImageSource {
       id: illustration.id,
       name: illustration.name,
       tags: illustration.tags,
-      keywords: illustration.keywords,
+      keywords: [
+        ...new Set([
+          ...illustration.keywords,
+          ...(extraKeywordsById.get(illustration.id) ?? []),
+        ]),
+      ],
       kind: 'illustration',
       attribution: null,
     },
@@ -28,10 +42,9 @@ function getFeaturedRank({entry}: ImageSource): number {
 
 /** Lists the starter library in picker order. */
 export function listStarterSources(): ImageSource[] {
-  const illustrationIds = new Set(illustrations.map(({id}) => id));
   return [
     ...illustrations.map(createIllustrationSource),
-    ...listSymbolSources().filter(({entry}) => !illustrationIds.has(entry.id)),
+    ...listSymbolSources(),
     ...storyScenes.map(createIllustrationSource),
     ...listPhotoSources('starter'),
   ].sort((a, b) => getFeaturedRank(a) - getFeaturedRank(b));

@@ -39,6 +39,7 @@ export function parseCaption(text: string): Caption {
   let sentenceIndex = 0;
   let isNegated = false;
   let isDetail = false;
+  let hasSpecificAction = false;
 
   const captionWords = words.map((word, index): CaptionWord => {
     const baseForms = listBaseForms(word.stem);
@@ -51,12 +52,14 @@ export function parseCaption(text: string): Caption {
       position,
       sentenceIndex,
       isNegated,
-      isDetail,
+      // After a general verb, "blocks" in "play with blocks" is the subject.
+      isDetail: isDetail && (hasSpecificAction || role !== 'specific'),
       isModifier: role === 'specific' && nextRole === 'specific',
     };
 
     if (isContentRole(role)) {
       position += 1;
+      hasSpecificAction ||= role !== 'general';
     } else if (role === 'negation') {
       isNegated = true;
     } else if (role === 'punctuation') {

@@ -1,5 +1,11 @@
 import type {ImageEntry} from '../images';
-import {isContentRole, listBaseForms, readWords, type Word} from './words';
+import {
+  isContentRole,
+  listBaseForms,
+  readWords,
+  type Word,
+  type WordRole,
+} from './words';
 
 /** One way to name an image: its name, a keyword or the end of an own name. */
 export interface Phrase {
@@ -19,6 +25,13 @@ export interface PhraseIndex {
   ownIndexesByName: Map<string, number>;
 }
 
+const REQUIRED_FUNCTION_ROLES: WordRole[] = [
+  'particle',
+  'negation',
+  'number',
+  'qualifier',
+];
+
 export function joinStems(words: Word[]): string {
   return words.map(({stem}) => stem).join(' ');
 }
@@ -30,7 +43,7 @@ function createPhrase(
 ): Phrase {
   const hasContent = words.some(({role}) => isContentRole(role));
   const isRequired = ({role}: Word) =>
-    isContentRole(role) || ['particle', 'negation', 'number'].includes(role);
+    isContentRole(role) || REQUIRED_FUNCTION_ROLES.includes(role);
   return {
     imageIndex,
     source,

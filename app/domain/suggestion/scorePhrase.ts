@@ -6,6 +6,7 @@ const ROLE_WEIGHTS: Partial<Record<WordRole, number>> = {
   specific: 1,
   general: 0.7,
   ambiguous: 0.6,
+  filler: 0.1,
 };
 const FUNCTION_WORD_WEIGHT = 0.3;
 
@@ -78,11 +79,20 @@ function isUnambiguous({requiredWords, source}: Phrase): boolean {
   );
 }
 
-function scoreWord(word: Word, match: CaptionWord): number {
-  return (
-    (ROLE_WEIGHTS[match.role] ?? FUNCTION_WORD_WEIGHT) *
-    (match.stem === word.stem ? 1 : INFLECTED_FACTOR)
-  );
+function scoreWords(phrase: Phrase, matches: CaptionWord[]): number {
+  const contentCount = matches.filter(({role}) => isContentRole(role)).length;
+  const wordScores = matches.map((match, index) => {
+    // A second word settles the sense of an ambiguous one: "wash hands".
+    const isSettled = match.role === 'ambiguous' && contentCount > 1;
+    const weight = ROLE_WEIGHTS[isSettled ? 'specific' : match.role];
+    const isInflected = match.stem !== phrase.requiredWords[index].stem;
+    return (
+      (weight ?? FUNCTION_WORD_WEIGHT) *
+      (isInflected ? INFLECTED_FACTOR : 1) *
+      (match.isDetail ? DETAIL_FACTOR : 1)
+    );
+  });
+  return wordScores.reduce((total, score) => total + score);
 }
 
 /** Returns how well `phrase` names what `caption` is about; 0 is no match. */
@@ -102,10 +112,7 @@ export function scorePhrase(phrase: Phrase, caption: Caption): number {
     return 0;
   }
 
-  let score = isVerbatim ? VERBATIM_BONUS : 0;
-  phrase.requiredWords.forEach((word, index) => {
-    score += scoreWord(word, matches[index]);
-  });
+  let score = scoreWords(phrase, matches) + (isVerbatim ? VERBATIM_BONUS : 0);
   for (const verb of phrase.optionalVerbs) {
     const isPresent = caption.words.some(word => isFormOf(word, verb));
     score += isPresent ? OPTIONAL_VERB_BONUS : -OPTIONAL_VERB_BONUS / 2;
@@ -113,7 +120,6 @@ export function scorePhrase(phrase: Phrase, caption: Caption): number {
   return (
     score *
     SOURCE_FACTORS[phrase.source] *
-    (matches.every(({isDetail}) => isDetail) ? DETAIL_FACTOR : 1) *
     (matches.every(({isModifier}) => isModifier) ? MODIFIER_FACTOR : 1) *
     POSITION_DECAY ** matches[0].position
   );

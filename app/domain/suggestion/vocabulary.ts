@@ -1,7 +1,20 @@
 import {stemPlural} from '../search/tokenize';
 
+/** Plurals with a meaning of their own: tablets are medicine. */
+const DISTINCT_PLURALS = new Set([
+  'glasses',
+  'leaves',
+  'shorts',
+  'tablets',
+  'teeth',
+]);
+
+export function stemNoun(token: string): string {
+  return DISTINCT_PLURALS.has(token) ? token : stemPlural(token);
+}
+
 function createWordSet(words: string): Set<string> {
-  return new Set(words.trim().split(/\s+/).map(stemPlural));
+  return new Set(words.trim().split(/\s+/).map(stemNoun));
 }
 
 /** Each line lists variants and ends with the word that replaces them. */
@@ -13,7 +26,7 @@ function createWordMap(lines: string): Map<string, string> {
       .flatMap(line => {
         const [variants, word] = line.split('>').map(part => part.trim());
         return [...createWordSet(variants)].map(
-          variant => [variant, stemPlural(word)] as const,
+          variant => [variant, stemNoun(word)] as const,
         );
       }),
   );
@@ -24,10 +37,15 @@ export const FILLER_WORDS = createWordSet(`
   a an the this that these those some any each every all both it its
   i me my mine we us our you your he him his she her they them their
   myself yourself am is are was were be been being s m re ll ve d
-  will would can could may might should must shall let need want try
+  will would can could may might should must shall let
   please now soon today sometimes usually often always just really very
-  time minute min hour pm oclock little big quick new own of and or n
+  minute min hour pm oclock own of and or n
 `);
+
+/** Filler in a caption, but part of a keyword: "break time", "new year". */
+export const QUALIFIERS = createWordSet(
+  'time need want try new little big quick',
+);
 
 /** Words that start a detail of the main action: "read with Dad". */
 export const PREPOSITIONS = createWordSet(`
@@ -66,6 +84,7 @@ export const AMBIGUOUS_WORDS = createWordSet(`
   like wrong correct closed private fair mass band scan signal green wet hot
   cold sub tube coach tie wrap grow photo ready first last thing people ask
   day part bit short mine loud sorry enough another other extra here way
+  ice fire alarm leave leaves man woman boy girl children bite build break
 `);
 
 /** Regional and family variants, so that keywords need not list every pairing. */
@@ -88,6 +107,7 @@ export const SYNONYMS = createWordMap(`
   colour > color
   colouring > coloring
   tidy > clean
+  doggy doggie puppy > dog
   fingernails toenails > nails
   belly stomach > tummy
   rubbish garbage > trash

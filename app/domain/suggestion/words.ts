@@ -1,4 +1,4 @@
-import {stemPlural, tokenizeText} from '../search/tokenize';
+import {tokenizeText} from '../search/tokenize';
 import {
   AMBIGUOUS_WORDS,
   FILLER_WORDS,
@@ -8,12 +8,15 @@ import {
   NEGATIONS,
   PARTICLES,
   PREPOSITIONS,
+  QUALIFIERS,
+  stemNoun,
   SYNONYMS,
   UNINFLECTED_WORDS,
 } from './vocabulary';
 
 export type WordRole =
   | 'filler'
+  | 'qualifier'
   | 'preposition'
   | 'punctuation'
   | 'number'
@@ -32,6 +35,7 @@ export interface Word {
 
 const ROLES_BY_WORD_SET: [Set<string>, WordRole][] = [
   [FILLER_WORDS, 'filler'],
+  [QUALIFIERS, 'qualifier'],
   [PREPOSITIONS, 'preposition'],
   [NEGATIONS, 'negation'],
   [PARTICLES, 'particle'],
@@ -60,7 +64,7 @@ export function readWords(text: string): Word[] {
   return tokens
     .filter(token => token !== "'")
     .map(token => {
-      const singular = stemPlural(token);
+      const singular = stemNoun(token);
       const stem = SYNONYMS.get(singular) ?? singular;
       return {stem, role: getRole(stem)};
     });
@@ -86,6 +90,6 @@ export function listBaseForms(stem: string): string[] {
     root.replace(/i$/, 'y'),
   ]
     .filter(form => form.length > 2)
-    .map(stemPlural)
+    .map(stemNoun)
     .map(form => SYNONYMS.get(form) ?? form);
 }

@@ -72,7 +72,7 @@ captureScreen(
   {scenario: 'shareFileMissingRecording'},
   async page => {
     await openLibraryExport(page);
-    await waitForText(page, 'will be left out');
+    await waitForText(page, 'This device has lost');
   },
 );
 

@@ -54,7 +54,7 @@ CREATE TABLE items (
   default_format TEXT CHECK (default_format IN ('review', 'presentation', 'firstThen')),
   steps_per_screen INTEGER CHECK (steps_per_screen BETWEEN 2 AND 6),
   resets_daily INTEGER CHECK (resets_daily IN (0, 1)),
-  source_classic_id TEXT CHECK (source_classic_id <> ''),
+  source_classic_id TEXT,
   -- The time of the last step change, while a schedule is started and not finished.
   in_progress_at TEXT,
   CHECK (kind <> 'schedule' OR (
@@ -73,7 +73,7 @@ CREATE TABLE entries (
   id TEXT NOT NULL CHECK (id <> ''),
   position INTEGER NOT NULL,
   text TEXT NOT NULL,
-  image_id TEXT CHECK (image_id <> ''),
+  image_id TEXT,
   audio_id TEXT REFERENCES audio_clips,
   link_type TEXT CHECK (link_type IN ('timer', 'board', 'story', 'clip')),
   link_target_id TEXT CHECK (link_target_id <> ''),

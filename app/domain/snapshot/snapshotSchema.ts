@@ -30,7 +30,7 @@ const text = string()
     value => typeof value !== 'string' || value === toStorableText(value),
   );
 const id = text.min(1);
-const optionalId = id.nullable();
+const optionalId = text.nullable();
 const flag = boolean().defined();
 const finiteNumber = number()
   .defined()

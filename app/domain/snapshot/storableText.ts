@@ -1,10 +1,12 @@
-/**
- * U+0000 and lone surrogates. SQLite bindings truncate text at the first, and
- * UTF-8 cannot encode the second.
- */
-const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
+const SURROGATE_PAIR_OR_UNSTORABLE =
+  /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
 
-/** Replaces each character that SQLite cannot store with U+FFFD. */
+/**
+ * Replaces U+0000 and lone surrogates with U+FFFD. SQLite bindings may truncate
+ * text at the first, and UTF-8 cannot encode the second.
+ */
 export function toStorableText(text: string): string {
-  return text.replace(UNSTORABLE_PATTERN, '\ufffd');
+  return text.replace(SURROGATE_PAIR_OR_UNSTORABLE, match =>
+    match.length === 2 ? match : '\ufffd',
+  );
 }

@@ -3,8 +3,10 @@ import {Lexend_500Medium} from '@expo-google-fonts/lexend/500Medium';
 import {getStarterImage, getStarterImageSource} from '../content/starterImages';
 import type {Repositories} from '../database/repositories';
 import type {PrintPicture} from '../domain/print/printDocument';
+import {isOpaqueWebp} from '../domain/print/webp';
 import {DiskFullError} from '../services/files/DiskFullError';
 import {TEMPORARY_DIRECTORY, type FileStore} from '../services/files/FileStore';
+import type {ImageProcessor} from '../services/media/ImageProcessor';
 import type {MediaSource} from '../services/media/MediaSource';
 import type {Services} from '../services/Services';
 
@@ -42,6 +44,21 @@ async function findPictureSource(
   );
 }
 
+/**
+ * A PDF embeds JPEG as it is and stores any other format losslessly, which is
+ * too large to email. Only a picture with transparency therefore stays WebP.
+ */
+async function encodeForPrint(
+  imageProcessor: ImageProcessor,
+  source: MediaSource,
+  maxEdge: number,
+): Promise<string> {
+  const dataUri = await imageProcessor.createDataUri(source, maxEdge);
+  return isOpaqueWebp(dataUri)
+    ? imageProcessor.createDataUri(source, maxEdge, 'jpeg')
+    : dataUri;
+}
+
 /** Resolves with null when the picture was deleted, or its file is missing or damaged. */
 export async function loadPrintPicture(
   dependencies: PictureDependencies,
@@ -53,7 +70,7 @@ export async function loadPrintPicture(
     return null;
   }
   const dataUri = await omitUnreadable(
-    dependencies.imageProcessor.createDataUri(picture.source, maxEdge),
+    encodeForPrint(dependencies.imageProcessor, picture.source, maxEdge),
   );
   return dataUri === null ? null : {dataUri, attribution: picture.attribution};
 }

@@ -3,6 +3,7 @@ import type {FileStore} from '../../app/services/files/FileStore';
 import {
   IMAGE_QUALITY,
   type EncodeImageOptions,
+  type ImageFormat,
   type ImageProcessor,
 } from '../../app/services/media/ImageProcessor';
 import type {MediaSource} from '../../app/services/media/MediaSource';
@@ -18,6 +19,7 @@ async function loadBitmap(source: MediaSource): Promise<ImageBitmap> {
 async function encodeBitmap(
   bitmap: ImageBitmap,
   {maxEdge, rotationDegrees}: EncodeImageOptions,
+  format: ImageFormat = 'webp',
 ): Promise<Uint8Array> {
   const scale = Math.min(1, maxEdge / Math.max(bitmap.width, bitmap.height));
   const width = Math.max(1, Math.round(bitmap.width * scale));
@@ -37,7 +39,7 @@ async function encodeBitmap(
   context.drawImage(bitmap, -width / 2, -height / 2, width, height);
   bitmap.close();
   const blob = await canvas.convertToBlob({
-    type: 'image/webp',
+    type: `image/${format}`,
     quality: IMAGE_QUALITY,
   });
   return new Uint8Array(await blob.arrayBuffer());
@@ -50,9 +52,13 @@ export function createBrowserImageProcessor(files: FileStore): ImageProcessor {
       await files.writeBytes(destinationPath, bytes);
     },
 
-    async createDataUri(source, maxEdge) {
-      const bytes = await encodeBitmap(await loadBitmap(source), {maxEdge});
-      return `data:image/webp;base64,${fromByteArray(bytes)}`;
+    async createDataUri(source, maxEdge, format = 'webp') {
+      const bytes = await encodeBitmap(
+        await loadBitmap(source),
+        {maxEdge},
+        format,
+      );
+      return `data:image/${format};base64,${fromByteArray(bytes)}`;
     },
 
     async createVideoPoster(videoUri, destinationPath, maxEdge) {

@@ -6,6 +6,8 @@ export const IMAGE_FILE_EXTENSION = 'webp';
 /** The encoder's quality setting, from 0 to 1. */
 export const IMAGE_QUALITY = 0.85;
 
+export type ImageFormat = 'webp' | 'jpeg';
+
 export interface EncodeImageOptions {
   /** The longest edge of the output, in pixels. Smaller images keep their size. */
   maxEdge: number;
@@ -14,8 +16,9 @@ export interface EncodeImageOptions {
 }
 
 /**
- * Every output is an upright WebP image without metadata. Each method rejects
- * when its source cannot be decoded, and then writes no file.
+ * Every output is upright, has no metadata, and is WebP unless `format` says
+ * otherwise. Each method rejects when its source cannot be decoded, and then
+ * writes no file.
  */
 export interface ImageProcessor {
   encodeImage(
@@ -23,7 +26,11 @@ export interface ImageProcessor {
     destinationPath: string,
     options: EncodeImageOptions,
   ): Promise<void>;
-  createDataUri(source: MediaSource, maxEdge: number): Promise<string>;
+  createDataUri(
+    source: MediaSource,
+    maxEdge: number,
+    format?: ImageFormat,
+  ): Promise<string>;
   /** Writes the first frame of the video to `destinationPath`. */
   createVideoPoster(
     videoUri: string,

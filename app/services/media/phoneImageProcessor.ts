@@ -11,6 +11,7 @@ import {moveUriToPath, phoneFileStore} from '../files/phoneFileStore';
 import {
   IMAGE_QUALITY,
   type EncodeImageOptions,
+  type ImageFormat,
   type ImageProcessor,
 } from './ImageProcessor';
 import type {MediaSource} from './MediaSource';
@@ -41,10 +42,11 @@ function waitUntilLoaded(player: VideoPlayer): Promise<void> {
   });
 }
 
-/** Resolves with the URI of a new WebP file in the cache directory. */
+/** Resolves with the URI of a new file in the cache directory. */
 async function encodeToCache(
   source: MediaSource | VideoThumbnail,
   {maxEdge, rotationDegrees}: EncodeImageOptions,
+  format: ImageFormat = 'webp',
 ): Promise<string> {
   const input =
     typeof source === 'number'
@@ -61,7 +63,10 @@ async function encodeToCache(
     }
     const image = await context.renderAsync();
     const {uri} = await translateDiskFullError(() =>
-      image.saveAsync({format: SaveFormat.WEBP, compress: IMAGE_QUALITY}),
+      image.saveAsync({
+        format: format === 'jpeg' ? SaveFormat.JPEG : SaveFormat.WEBP,
+        compress: IMAGE_QUALITY,
+      }),
     ).finally(() => image.release());
     return uri;
   } finally {
@@ -74,11 +79,11 @@ export const phoneImageProcessor: ImageProcessor = {
     await moveUriToPath(await encodeToCache(source, options), destinationPath);
   },
 
-  async createDataUri(source, maxEdge) {
-    const file = new File(await encodeToCache(source, {maxEdge}));
+  async createDataUri(source, maxEdge, format = 'webp') {
+    const file = new File(await encodeToCache(source, {maxEdge}, format));
     const base64 = await file.base64();
     file.delete();
-    return `data:image/webp;base64,${base64}`;
+    return `data:image/${format};base64,${base64}`;
   },
 
   async createVideoPoster(videoUri, destinationPath, maxEdge) {

@@ -4,7 +4,7 @@ import {phoneImageProcessor} from '../../../app/services/media/phoneImageProcess
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {manipulate: jest.fn(() => mockContext)},
-  SaveFormat: {WEBP: 'webp'},
+  SaveFormat: {JPEG: 'jpeg', WEBP: 'webp'},
 }));
 jest.mock('expo-video', () => ({createVideoPlayer: () => mockPlayer}));
 jest.mock('expo-file-system', () => ({File: jest.fn(() => mockFile)}));
@@ -86,6 +86,15 @@ test('inlines a bundled image and deletes the intermediate file', async () => {
     'data:image/webp;base64,AAAA',
   );
   expect(mockFile.delete).toHaveBeenCalled();
+});
+
+test('inlines an image as JPEG on request', async () => {
+  const dataUri = await phoneImageProcessor.createDataUri(1, 400, 'jpeg');
+
+  expect(dataUri).toBe('data:image/jpeg;base64,AAAA');
+  expect(mockImage.saveAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({format: 'jpeg'}),
+  );
 });
 
 test('takes the poster only after the video has loaded', async () => {

@@ -2,11 +2,10 @@ import type {ImageEntry, ImageKind} from './images';
 import {parseCaption} from './suggestion/caption';
 import {
   createPhraseIndex,
-  joinStems,
+  getNameKey,
   type PhraseIndex,
 } from './suggestion/phraseIndex';
 import {scorePhrase} from './suggestion/scorePhrase';
-import {readWords} from './suggestion/words';
 
 /**
  * An own image wins when it matches as many words as a bundled one. A bundled
@@ -56,8 +55,6 @@ export function suggestImage<Entry extends ImageEntry>(
   // An own "Bath" also stands in for the bundled "Bath" that a keyword found.
   const {kind, name} = images[best.imageIndex];
   const ownIndex =
-    kind === 'own'
-      ? undefined
-      : ownIndexesByName.get(joinStems(readWords(name)));
+    kind === 'own' ? undefined : ownIndexesByName.get(getNameKey(name));
   return images[ownIndex ?? best.imageIndex];
 }

@@ -21,7 +21,7 @@ export interface Phrase {
 export interface PhraseIndex {
   /** Each phrase is listed under one of its required words. */
   phrasesByStem: Map<string, Phrase[]>;
-  /** The indexes of the caregiver's images, by `joinStems` of their names. */
+  /** The indexes of the caregiver's images, by `getNameKey`. */
   ownIndexesByName: Map<string, number>;
 }
 
@@ -36,14 +36,21 @@ export function joinStems(words: Word[]): string {
   return words.map(({stem}) => stem).join(' ');
 }
 
+function isRequired({role}: Word): boolean {
+  return isContentRole(role) || REQUIRED_FUNCTION_ROLES.includes(role);
+}
+
+/** Returns a key that "Bath" and "Take a bath" share. */
+export function getNameKey(name: string): string {
+  return joinStems(readWords(name).filter(isRequired));
+}
+
 function createPhrase(
   imageIndex: number,
   source: Phrase['source'],
   words: Word[],
 ): Phrase {
   const hasContent = words.some(({role}) => isContentRole(role));
-  const isRequired = ({role}: Word) =>
-    isContentRole(role) || REQUIRED_FUNCTION_ROLES.includes(role);
   return {
     imageIndex,
     source,
@@ -94,7 +101,7 @@ export function createPhraseIndex(images: readonly ImageEntry[]): PhraseIndex {
 
   const ownIndexesByName = new Map<string, number>();
   images.forEach((image, imageIndex) => {
-    const name = image.kind === 'own' ? joinStems(readWords(image.name)) : '';
+    const name = image.kind === 'own' ? getNameKey(image.name) : '';
     if (name !== '' && !ownIndexesByName.has(name)) {
       ownIndexesByName.set(name, imageIndex);
     }

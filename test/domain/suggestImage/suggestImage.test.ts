@@ -82,6 +82,7 @@ describe('suggestImage', () => {
   test.each([
     ['Bath', 'time for a bath'],
     ['Bath', 'in the tub'],
+    ['Have a bath', 'in the tub'],
     ['Mum', 'Mommy'],
     ['Our red car', 'get in the car'],
     ['Sam brushing teeth', 'brush your teeth'],

@@ -1,6 +1,7 @@
 import type {ImageEntry, ImageKind} from './images';
 import type {GridDensity} from './preferences';
 import type {ImageAsset, Tag} from './records';
+import {normalizeText} from './search/tokenize';
 import {toTagKey} from './tagKey';
 
 export type ImageFilter =
@@ -25,6 +26,8 @@ const MIN_CELL_WIDTHS: Record<GridDensity, number> = {
 /** On a tablet, pictures grow as well as columns. */
 const TABLET_CELL_SCALE = 1.4;
 
+const MAX_TAG_SUGGESTION_COUNT = 9;
+
 export function toImageEntry({id, name, attribution}: ImageAsset): ImageEntry {
   return {id, name, tags: [], keywords: [], kind: 'own', attribution};
 }
@@ -37,6 +40,10 @@ export function deduplicateTagNames(names: string[]): string[] {
     namesByKey.set(key, namesByKey.get(key) ?? name);
   }
   return [...namesByKey.values()];
+}
+
+export function addTagNames(image: ImageEntry, names: string[]): ImageEntry {
+  return {...image, tags: deduplicateTagNames([...image.tags, ...names])};
 }
 
 /** Own images, then starter images, each with the caregiver's tags after its bundled ones. */
@@ -58,15 +65,32 @@ export function buildLibrary({
 
   return [...ownImages.map(toImageEntry), ...starterImages].map(image => {
     const names = tagNamesByImageId.get(image.id);
-    return names
-      ? {...image, tags: deduplicateTagNames([...image.tags, ...names])}
-      : image;
+    return names ? addTagNames(image, names) : image;
   });
 }
 
 /** The distinct tags of `images`, in order of first use. */
 export function listTagNames(images: ImageEntry[]): string[] {
   return deduplicateTagNames([...new Set(images.flatMap(image => image.tags))]);
+}
+
+export function includesTag(names: string[], name: string): boolean {
+  return names.map(toTagKey).includes(toTagKey(name));
+}
+
+/** The first of `allNames` that contain `typedText` and that the image does not have yet. */
+export function suggestTagNames(
+  allNames: string[],
+  currentNames: string[],
+  typedText: string,
+): string[] {
+  const text = normalizeText(typedText.trim());
+  return allNames
+    .filter(
+      name =>
+        normalizeText(name).includes(text) && !includesTag(currentNames, name),
+    )
+    .slice(0, MAX_TAG_SUGGESTION_COUNT);
 }
 
 /** Equal for two filters exactly when they select the same images. */
@@ -90,12 +114,8 @@ export function filterImages(
       return images;
     case 'kind':
       return images.filter(image => image.kind === filter.kind);
-    case 'tag': {
-      const tagKey = toTagKey(filter.name);
-      return images.filter(image =>
-        image.tags.some(name => toTagKey(name) === tagKey),
-      );
-    }
+    case 'tag':
+      return images.filter(image => includesTag(image.tags, filter.name));
   }
 }
 

@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+
+import {EmptyState} from '../EmptyState';
+
+/** Stands in for a picture or video that has been deleted. */
+export function MissingState() {
+  const {t} = useTranslation();
+
+  return (
+    <EmptyState
+      imageIds={['magnifying-glass']}
+      title={t('items.missingTitle')}
+      message={t('items.missingMessage')}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
+import {useNavigation} from '@react-navigation/native';
+import {Image} from 'expo-image';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {useStyles} from '../../context/ThemeContext';
+import {formatClipLength} from '../../domain/duration';
+import type {VideoEntry} from '../../domain/videos';
+import {useDurationFormatter} from '../../hooks/useDurationFormatter';
+import {radii, spacing, touchSizes} from '../../styles/metrics';
+import {areaColors} from '../../styles/palettes';
+import {createCardSurface} from '../../styles/surfaces';
+import type {Theme} from '../../styles/theme';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+import {Touchable} from '../Touchable';
+import {VideoMenuButton} from './VideoMenuButton';
+
+export function VideoCard({video}: {video: VideoEntry}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const formatDuration = useDurationFormatter();
+  const {id, title, isBundled, poster} = video;
+  const durationSec = Math.max(1, Math.round(video.durationSec));
+  const typeName = t(isBundled ? 'videos.animation' : 'videos.ownVideo');
+
+  return (
+    <View style={styles.card}>
+      <Touchable
+        aria-label={t('videos.play', {title})}
+        accessibilityHint={`${typeName}, ${formatDuration(durationSec)}`}
+        onPress={() => navigation.navigate('VideoPlayer', {videoId: id})}
+        style={styles.button}>
+        <View style={styles.poster}>
+          <Image
+            source={poster}
+            recyclingKey={id}
+            accessibilityLabel=""
+            contentFit="cover"
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={styles.length}>
+            <Icon icon={faPlay} size={10} color="onFill" />
+            <AppText
+              variant="caption"
+              weight="semibold"
+              color="onFill"
+              maxFontSizeMultiplier={1.4}>
+              {formatClipLength(durationSec)}
+            </AppText>
+          </View>
+        </View>
+        <View style={[styles.details, !isBundled && styles.detailsBesideMenu]}>
+          <AppText variant="label" weight="semibold" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {typeName}
+          </AppText>
+        </View>
+      </Touchable>
+      {!isBundled && (
+        <View style={styles.menu}>
+          <VideoMenuButton video={video} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const createStyles = (theme: Theme) =>
+  StyleSheet.create({
+    card: {...createCardSurface(theme), flex: 1, overflow: 'hidden'},
+    button: {flexGrow: 1},
+    poster: {aspectRatio: 4 / 3, backgroundColor: areaColors.videos.surface},
+    length: {
+      position: 'absolute',
+      left: spacing.sm,
+      bottom: spacing.sm,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingHorizontal: spacing.sm,
+      paddingVertical: 3,
+      borderRadius: radii.round,
+      backgroundColor: theme.colors.fill,
+    },
+    details: {
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      borderTopWidth: 1,
+      borderTopColor: theme.colors.divider,
+    },
+    detailsBesideMenu: {paddingRight: touchSizes.standard - spacing.sm},
+    menu: {position: 'absolute', right: 0, bottom: spacing.xs},
+  });

@@ -6,9 +6,9 @@ import {faListCheck} from '@fortawesome/free-solid-svg-icons/faListCheck';
 import {faMicrophone} from '@fortawesome/free-solid-svg-icons/faMicrophone';
 import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {useStyles} from '../../context/ThemeContext';
+import {useStyles, useTheme} from '../../context/ThemeContext';
 import type {RecordCounts} from '../../domain/snapshot/snapshot';
 import {radii, spacing} from '../../styles/metrics';
 import type {Theme} from '../../styles/theme';
@@ -26,10 +26,16 @@ const RECORD_TYPES = [
   {name: 'learners', icon: faUser},
 ] as const;
 
+/** The width of a column that fits the longest label, in multiples of the font size. */
+const COLUMN_WIDTH_EM = 9;
+
 /** Lists the counts above zero, and renders nothing if there is none. */
 export function RecordCountList({counts}: {counts: RecordCounts}) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const {fontSize} = useTheme().typography.label;
+  const flexBasis =
+    fontSize * useWindowDimensions().fontScale * COLUMN_WIDTH_EM;
   const recordTypes = RECORD_TYPES.filter(({name}) => counts[name] > 0);
   if (recordTypes.length === 0) {
     return null;
@@ -38,7 +44,7 @@ export function RecordCountList({counts}: {counts: RecordCounts}) {
   return (
     <View style={styles.list}>
       {recordTypes.map(({name, icon}) => (
-        <Row key={name} style={styles.row}>
+        <Row key={name} style={[styles.row, {flexBasis}]}>
           <Icon icon={icon} size={16} />
           <AppText variant="label" weight="medium" style={styles.label}>
             {t(`recordCounts.${name}`, {count: counts[name]})}
@@ -60,6 +66,7 @@ const createStyles = ({colors}: Theme) =>
       backgroundColor: colors.tint,
     },
     row: {
+      flexGrow: 1,
       minWidth: '50%',
       maxWidth: '100%',
       gap: spacing.sm,

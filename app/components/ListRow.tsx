@@ -32,8 +32,7 @@ export function ListRow({
 }: ListRowProps) {
   return (
     <Touchable
-      aria-label={value === undefined ? label : `${label}, ${value}`}
-      accessibilityHint={description}
+      aria-label={[label, description, value].filter(Boolean).join(', ')}
       {...touchableProps}
       onPress={() => onPress()}
       style={[styles.row, style]}>

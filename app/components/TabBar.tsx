@@ -6,10 +6,11 @@ import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingG
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {useStyles} from '../context/ThemeContext';
+import {useIsLandscape} from '../hooks/useIsLandscape';
 import {radii, spacing, touchSizes} from '../styles/metrics';
 import type {Theme} from '../styles/theme';
 import {AppText} from './AppText';
@@ -30,7 +31,7 @@ export function TabBar() {
   const navigation = useNavigation();
   const route = useRoute();
   const styles = useStyles(createStyles);
-  const {width, height} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const [isCreating, setIsCreating] = useState(false);
 
   const openTab = (name: (typeof tabs)[number]['name']) => {
@@ -53,7 +54,7 @@ export function TabBar() {
             onPress={() => openTab(name)}
             style={[
               styles.tab,
-              width > height && styles.landscapeTab,
+              isLandscape && styles.landscapeTab,
               route.name === name && styles.selected,
             ]}>
             <Icon icon={icon} size={21} color="onFill" />

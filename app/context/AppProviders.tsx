@@ -23,14 +23,14 @@ export function AppProviders({children}: {children: ReactNode}) {
   return (
     <RepositoriesContext value={startup.repositories}>
       <QueryProvider>
-        <PreferencesProvider initialPreferences={startup.preferences}>
+        <PreferencesProvider initialState={startup.preferences}>
           <ThemeProvider>
             <ToastProvider>
               <OverlayHost>
                 <DialogProvider>
                   <SaveFailureNotifier />
-                  <LockProvider>
-                    <TimerProvider>
+                  <LockProvider initialState={startup.lock}>
+                    <TimerProvider initialState={startup.timer}>
                       <BackupProvider>{children}</BackupProvider>
                     </TimerProvider>
                   </LockProvider>

@@ -1,14 +1,36 @@
-import type {InitialState} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 
-export function LockProvider({children}: {children: ReactNode}) {
-  return children;
+import {initialLockState, type LockState} from '../domain/lock';
+import {useStoredState} from '../hooks/useStoredState';
+import {createRequiredContext} from './createRequiredContext';
+
+interface LockValue extends LockState {
+  isLocked: boolean;
+  updateLock: (changes: Partial<LockState>) => void;
+  unlockPlayer: () => void;
 }
 
-/** `initialNavigationState` reopens the locked player after a relaunch. */
-export function useLock(): {
-  isLocked: boolean;
-  initialNavigationState?: InitialState;
-} {
-  return {isLocked: false};
+const [LockContext, useLock] = createRequiredContext<LockValue>('LockProvider');
+
+export {useLock};
+
+interface LockProviderProps {
+  initialState: LockState;
+  children: ReactNode;
+}
+
+export function LockProvider({initialState, children}: LockProviderProps) {
+  const [state, updateLock] = useStoredState('lock', initialState);
+  const value = useMemo(
+    () => ({
+      ...state,
+      isLocked: state.lockedRoutes !== null,
+      updateLock,
+      unlockPlayer: () =>
+        updateLock({lockedRoutes: null, attempts: initialLockState.attempts}),
+    }),
+    [state, updateLock],
+  );
+
+  return <LockContext value={value}>{children}</LockContext>;
 }

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 
 import {useServices} from '../context/ServicesContext';
 import type {
@@ -7,24 +7,35 @@ import type {
 } from '../services/permissions/Permissions';
 
 /**
- * Requests a permission once, and notices when it is granted in the system
- * settings. The status is `undetermined` until the request is answered.
+ * A permission's status, which follows a grant in the system settings. It is
+ * `denied` only after a request, since Android reveals a denial in no other way.
  */
-export function usePermission(name: PermissionName): PermissionStatus {
+export function usePermissionStatus(name: PermissionName) {
   const {permissions, appState} = useServices();
   const [status, setStatus] = useState<PermissionStatus>('undetermined');
 
   useEffect(() => {
-    permissions
-      .requestPermission(name)
-      .then(setStatus, () => setStatus('denied'));
-
-    return appState.subscribe(async isForeground => {
+    const detectGrant = async (isForeground: boolean) => {
       if (isForeground && (await permissions.getStatus(name)) === 'granted') {
         setStatus('granted');
       }
-    });
+    };
+    detectGrant(true);
+    return appState.subscribe(detectGrant);
   }, [permissions, appState, name]);
 
+  const requestPermission = useCallback(() => {
+    permissions
+      .requestPermission(name)
+      .then(setStatus, () => setStatus('denied'));
+  }, [permissions, name]);
+
+  return {status, requestPermission};
+}
+
+/** Requests a permission once. The status is `undetermined` until it is answered. */
+export function usePermission(name: PermissionName): PermissionStatus {
+  const {status, requestPermission} = usePermissionStatus(name);
+  useEffect(() => requestPermission(), [requestPermission]);
   return status;
 }

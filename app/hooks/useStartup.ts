@@ -1,26 +1,32 @@
 import {useEffect, useState} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
 
-import {readPreferences} from '../context/PreferencesContext';
 import {useServices} from '../context/ServicesContext';
 import {openRepositories, type Repositories} from '../database/repositories';
-import type {Preferences} from '../domain/preferences';
+import {initialLockState, type LockState} from '../domain/lock';
+import {defaultPreferences, type Preferences} from '../domain/preferences';
+import {initialTimerState, type TimerState} from '../domain/timer';
 import {TEMPORARY_DIRECTORY} from '../services/files/FileStore';
 import type {Services} from '../services/Services';
 import {loadFonts} from '../styles/fonts';
+import {readStoredState} from './useStoredState';
 
 interface StartupState {
   repositories: Repositories;
   preferences: Preferences;
+  lock: LockState;
+  timer: TimerState;
 }
 
 const warnOfCleanUpFailure = (error: unknown) =>
   console.warn('File clean-up failed.', error);
 
 async function loadStartupState(services: Services): Promise<StartupState> {
-  const [repositories, preferences] = await Promise.all([
+  const [repositories, preferences, lock, timer] = await Promise.all([
     openRepositories(services),
-    readPreferences(services.preferences),
+    readStoredState(services.preferences, 'preferences', defaultPreferences),
+    readStoredState(services.preferences, 'lock', initialLockState),
+    readStoredState(services.preferences, 'timer', initialTimerState),
     loadFonts(),
     // Left by an earlier launch. They only take up space, so a failure is not fatal.
     services.files
@@ -28,7 +34,7 @@ async function loadStartupState(services: Services): Promise<StartupState> {
       .catch(warnOfCleanUpFailure),
   ]);
   repositories.cleanUp().catch(warnOfCleanUpFailure);
-  return {repositories, preferences};
+  return {repositories, preferences, lock, timer};
 }
 
 /** Null until the app can render. A failure goes to the root error boundary. */

@@ -5,6 +5,7 @@ import {useServices} from '../context/ServicesContext';
 import type {Entry, StepProgress} from '../domain/records';
 import {applyChoice, getStepStatus} from '../domain/scheduleProgress';
 import {REPLAY_INTERVAL_MS, useNarration} from './useNarration';
+import {useOpenTimer} from './useOpenTimer';
 import {useSetStepProgress} from './useStepProgress';
 import {useTapGuard} from './useTapGuard';
 
@@ -21,6 +22,7 @@ export function useStepActions(scheduleId: string): StepActions {
   const {haptics} = useServices();
   const {playNarration, autoplayNarration} = useNarration();
   const {mutate: setProgress} = useSetStepProgress();
+  const openTimer = useOpenTimer();
   const acceptToggle = useTapGuard();
   const acceptPlayback = useTapGuard(REPLAY_INTERVAL_MS);
 
@@ -62,8 +64,11 @@ export function useStepActions(scheduleId: string): StepActions {
       openLink: ({id: entryId, imageId, link}, progress) => {
         switch (link?.type) {
           case 'timer':
-            return navigation.navigate('TimerPlayer', {
-              step: {entryId, imageId, durationSec: link.durationSec},
+            return openTimer({
+              entryId,
+              imageId,
+              durationSec: link.durationSec,
+              soundEnabled: true,
             });
           case 'board':
             return navigation.navigate('ChoicePlayer', {
@@ -73,7 +78,6 @@ export function useStepActions(scheduleId: string): StepActions {
           case 'story':
             return navigation.navigate('StoryPlayer', {
               itemId: link.targetId,
-              isLinked: true,
             });
           case 'clip':
             return navigation.navigate('VideoPlayer', {videoId: link.targetId});
@@ -86,6 +90,7 @@ export function useStepActions(scheduleId: string): StepActions {
     autoplayNarration,
     haptics,
     navigation,
+    openTimer,
     playNarration,
     scheduleId,
     setProgress,

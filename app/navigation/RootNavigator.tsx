@@ -15,7 +15,7 @@ const Navigation = createStaticNavigation(RootStack);
 
 export function RootNavigator() {
   const {splashScreen} = useServices();
-  const {initialNavigationState} = useLock();
+  const {lockedRoutes} = useLock();
   const {colors, isDark} = useTheme();
 
   const navigationTheme = useMemo(() => {
@@ -31,7 +31,7 @@ export function RootNavigator() {
       <StatusBar style={colors.onFill === '#ffffff' ? 'light' : 'dark'} />
       <Navigation
         theme={navigationTheme}
-        initialState={initialNavigationState}
+        initialState={lockedRoutes ? {routes: lockedRoutes} : undefined}
         documentTitle={{enabled: false}}
         onReady={() => splashScreen.hide()}
       />

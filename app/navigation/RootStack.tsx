@@ -10,13 +10,14 @@ import {SchedulePlayerScreen} from '../screens/Players/SchedulePlayerScreen';
 import {StoryPlayerScreen} from '../screens/Players/StoryPlayerScreen';
 import {SearchScreen} from '../screens/Search/SearchScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
+import {TimerPlayerScreen} from '../screens/Timer/TimerPlayerScreen';
+import {TimerSetupScreen} from '../screens/Timer/TimerSetupScreen';
 import {academyScreens} from './academyScreens';
 import {backupScreens} from './backupScreens';
 import {exportScreens} from './exportScreens';
 import {libraryScreens} from './libraryScreens';
 import {ScreenLayout} from './ScreenLayout';
 import {speechScreens} from './speechScreens';
-import {timerScreens} from './timerScreens';
 
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Home',
@@ -33,12 +34,13 @@ export const RootStack = createNativeStackNavigator({
     SchedulePlayer: SchedulePlayerScreen,
     ChoicePlayer: ChoicePlayerScreen,
     StoryPlayer: StoryPlayerScreen,
+    Timer: TimerSetupScreen,
+    TimerPlayer: TimerPlayerScreen,
     ...academyScreens,
     ...backupScreens,
     ...exportScreens,
     ...libraryScreens,
     ...speechScreens,
-    ...timerScreens,
   },
 });
 

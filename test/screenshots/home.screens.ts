@@ -34,7 +34,7 @@ captureScreen('settings', {variants: 'all'}, page =>
   clickControl(page, 'Settings', 'tab'),
 );
 
-captureScreen('settings-read-aloud', {}, async page => {
+captureScreen('settings-read-aloud', {scenario: 'speechVoices'}, async page => {
   await clickControl(page, 'Settings', 'tab');
   await page
     .getByRole('button', {name: 'Manage learners'})

@@ -2,6 +2,7 @@ import {act, render, screen, userEvent} from '@testing-library/react-native';
 
 import {App} from '../../app/App';
 import {createFakeServices} from '../fakes/createFakeServices';
+import {matchName} from './matchName';
 
 /** Longer than every interval in which a repeated tap is ignored. */
 const TAP_INTERVAL_MS = 1100;
@@ -26,7 +27,7 @@ export async function flushUpdates() {
 
 /** Waits for the control called `name`, presses it, and lets the result render. */
 export async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, {name}));
+  await userEvent.press(await screen.findByRole(role, {name: matchName(name)}));
   await flushUpdates();
 }
 

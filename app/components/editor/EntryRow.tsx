@@ -8,7 +8,7 @@ import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {faVolumeHigh} from '@fortawesome/free-solid-svg-icons/faVolumeHigh';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useDialogs} from '../../context/DialogContext';
 import type {Entry, ItemKind} from '../../domain/records';
@@ -47,6 +47,8 @@ export function EntryRow({
   const {t} = useTranslation();
   const {confirm} = useDialogs();
   const name = useEntryName(kind, entry.text, index);
+  const shownText = entry.text || t('editor.addText');
+  const editLabel = t('editor.editEntry', {name});
   const hasRecording = entry.audioId !== null;
 
   const confirmRemoval = async () => {
@@ -70,20 +72,24 @@ export function EntryRow({
         style={styles.picture}>
         <Thumbnail imageId={entry.imageId} />
       </Touchable>
-      <Touchable
-        aria-label={t('editor.editEntry', {name})}
-        accessibilityHint={kind === 'story' ? entry.text : undefined}
-        onPress={() => onOpenDialog('text')}
-        style={styles.text}>
-        <AppText
-          variant={kind === 'story' ? 'label' : 'body'}
-          weight={kind === 'story' ? 'regular' : 'medium'}
-          color={entry.text === '' ? 'secondaryText' : 'text'}
-          numberOfLines={4}>
-          {entry.text || t('editor.addText')}
-        </AppText>
+      <View style={styles.details}>
+        <Touchable
+          aria-label={
+            name === shownText ? editLabel : `${editLabel}, ${shownText}`
+          }
+          onPress={() => onOpenDialog('text')}
+          hitSlop={spacing.md}
+          style={entry.link ? styles.linkedText : styles.text}>
+          <AppText
+            variant={kind === 'story' ? 'label' : 'body'}
+            weight={kind === 'story' ? 'regular' : 'medium'}
+            color={entry.text === '' ? 'secondaryText' : 'text'}
+            numberOfLines={4}>
+            {shownText}
+          </AppText>
+        </Touchable>
         {entry.link && <LinkLabel link={entry.link} />}
-      </Touchable>
+      </View>
       <IconButton
         variant={hasRecording ? 'filled' : 'tinted'}
         icon={hasRecording ? faVolumeHigh : faMicrophone}
@@ -141,12 +147,8 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: 0,
   },
-  text: {
-    flex: 1,
-    minHeight: touchSizes.standard,
-    justifyContent: 'center',
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-  },
+  details: {flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs},
+  text: {minHeight: touchSizes.standard, justifyContent: 'center'},
+  linkedText: {minHeight: spacing.xxl},
   picture: {marginLeft: spacing.sm},
 });

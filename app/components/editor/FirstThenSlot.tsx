@@ -17,11 +17,11 @@ interface FirstThenSlotProps {
 
 export function FirstThenSlot({heading, image, onPress}: FirstThenSlotProps) {
   const {t} = useTranslation();
+  const caption = image?.name ?? t('editor.choosePicture');
 
   return (
     <Touchable
-      aria-label={t('firstThen.choose', {slot: heading})}
-      accessibilityHint={image?.name}
+      aria-label={`${heading}, ${caption}`}
       onPress={onPress}
       style={styles.slot}>
       <PlayerCard>
@@ -39,7 +39,7 @@ export function FirstThenSlot({heading, image, onPress}: FirstThenSlotProps) {
           align="center"
           numberOfLines={2}
           style={styles.text}>
-          {image?.name ?? t('editor.choosePicture')}
+          {caption}
         </AppText>
       </PlayerCard>
     </Touchable>

@@ -35,8 +35,7 @@ export function ActivityCard({
 
   return (
     <Touchable
-      aria-label={accessibilityLabel}
-      accessibilityHint={status}
+      aria-label={`${accessibilityLabel}, ${status}`}
       onPress={onPress}
       style={styles.card}>
       <Thumbnail imageId={imageId} />

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {splitIntoChunks} from '../../domain/chunks';
+import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {spacing} from '../../styles/metrics';
 import type {Area} from '../../styles/palettes';
 import {ImageTile} from '../ImageTile';
@@ -10,7 +11,7 @@ import {ImageTile} from '../ImageTile';
 export function AreaGrid() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {width, height} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
 
   const tiles: {area: Area; imageId: string; onPress: () => void}[] = [
     {
@@ -47,7 +48,7 @@ export function AreaGrid() {
     },
   ];
 
-  return splitIntoChunks(tiles, width > height ? 4 : 2).map(row => (
+  return splitIntoChunks(tiles, isLandscape ? 4 : 2).map(row => (
     <View key={row[0].area} style={styles.row}>
       {row.map(tile => (
         <ImageTile

@@ -51,8 +51,7 @@ export function ItemCard({item, isBundled}: ItemCardProps) {
     <Card style={styles.card}>
       <View style={styles.row}>
         <Touchable
-          aria-label={t(isBundled ? 'items.preview' : 'items.edit', {title})}
-          accessibilityHint={details}
+          aria-label={`${t(isBundled ? 'items.preview' : 'items.edit', {title})}, ${details}`}
           onPress={() => (isBundled ? openItem(item) : editItem(item))}
           style={styles.summary}>
           <AppText variant="subtitle">{title}</AppText>

@@ -1,17 +1,20 @@
-import type {ReactNode} from 'react';
+import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Item, ItemKind} from '../../domain/records';
 import {useItem} from '../../hooks/useItems';
 import {EmptyState} from '../EmptyState';
-import {PlayerScreen} from '../lock/PlayerScreen';
+
 import {QueryContent} from '../QueryContent';
+import {Screen} from '../Screen';
 
 export type ItemOfKind<Kind extends ItemKind> = Extract<Item, {kind: Kind}>;
 
 export interface ItemLoaderProps<Kind extends ItemKind> {
   kind: Kind;
   itemId: string;
+  /** The screen around the loading, error and missing states. */
+  Frame?: ComponentType<{title: string; children: ReactNode}>;
   /** Renders the whole screen of the loaded item. */
   children: (item: ItemOfKind<Kind>) => ReactNode;
 }
@@ -23,13 +26,11 @@ function hasKind<Kind extends ItemKind>(
   return item.kind === kind;
 }
 
-/**
- * Loads an item for its player or editor. The loading, error and missing
- * states use a player's frame, so that a locked app can still be unlocked.
- */
+/** Loads an item for its player or editor. */
 export function ItemLoader<Kind extends ItemKind>({
   kind,
   itemId,
+  Frame = Screen,
   children,
 }: ItemLoaderProps<Kind>) {
   const {t} = useTranslation();
@@ -40,7 +41,7 @@ export function ItemLoader<Kind extends ItemKind>({
     return children(itemQuery.data);
   }
   return (
-    <PlayerScreen title={t(`items.${itemKind}.name`)}>
+    <Frame title={t(`items.${itemKind}.name`)}>
       <QueryContent query={itemQuery}>
         {() => (
           <EmptyState
@@ -50,6 +51,6 @@ export function ItemLoader<Kind extends ItemKind>({
           />
         )}
       </QueryContent>
-    </PlayerScreen>
+    </Frame>
   );
 }

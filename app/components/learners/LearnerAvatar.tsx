@@ -1,12 +1,13 @@
+import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
 import {StyleSheet, View} from 'react-native';
 
 import {useStyles} from '../../context/ThemeContext';
 import type {Learner} from '../../domain/records';
-import {truncateText} from '../../domain/text';
+
 import {radii} from '../../styles/metrics';
 import type {Theme} from '../../styles/theme';
-import {AppText} from '../AppText';
+
 import {Icon} from '../Icon';
 import {Thumbnail} from '../Picture';
 
@@ -24,13 +25,7 @@ export function LearnerAvatar({learner, size = 44}: LearnerAvatarProps) {
   }
   return (
     <View aria-hidden style={[styles.circle, {width: size, height: size}]}>
-      {learner ? (
-        <AppText variant="subtitle" color="accent" allowFontScaling={false}>
-          {truncateText(learner.name, 1).toUpperCase()}
-        </AppText>
-      ) : (
-        <Icon icon={faUsers} size={size / 2} />
-      )}
+      <Icon icon={learner ? faUser : faUsers} size={size / 2} />
     </View>
   );
 }

@@ -17,7 +17,7 @@ export function PlayableItemLoader<Kind extends ItemKind>({
   ...loaderProps
 }: ItemLoaderProps<Kind>) {
   return (
-    <ItemLoader {...loaderProps}>
+    <ItemLoader {...loaderProps} Frame={PlayerScreen}>
       {item =>
         isPlayable(item.kind, item.entries.length) ? (
           children(item)

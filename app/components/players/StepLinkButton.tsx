@@ -24,8 +24,13 @@ export function StepLinkButton({
 }: StepLinkButtonProps) {
   const {t} = useTranslation();
   const formatDuration = useDurationFormatter();
+  const label =
+    link.type === 'timer'
+      ? formatDuration(link.durationSec)
+      : t(`players.links.${link.type}`);
   const accessibilityLabel = t(`players.openLink.${link.type}`, {
     name: stepName,
+    duration: label,
   });
 
   if (!hasLabel) {
@@ -41,11 +46,7 @@ export function StepLinkButton({
   return (
     <Button
       icon={linkIcons[link.type]}
-      label={
-        link.type === 'timer'
-          ? formatDuration(link.durationSec)
-          : t(`players.links.${link.type}`)
-      }
+      label={label}
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
       style={styles.button}

@@ -9,6 +9,7 @@ import {StyleSheet} from 'react-native';
 import {useLock} from '../../context/LockContext';
 import type {Story} from '../../domain/records';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useIsLinkedActivity} from '../../hooks/useIsLinkedActivity';
 import {REPLAY_INTERVAL_MS, useNarration} from '../../hooks/useNarration';
 import {usePager} from '../../hooks/usePager';
 import {useTapGuard} from '../../hooks/useTapGuard';
@@ -24,16 +25,11 @@ import {PageArrow} from './PageArrow';
 import {StoryPageCard} from './StoryPageCard';
 import {SwipeArea} from './SwipeArea';
 
-interface StoryPlayerProps {
-  story: Story;
-  /** Whether a schedule step opened the story. */
-  isLinked: boolean;
-}
-
-export function StoryPlayer({story, isLinked}: StoryPlayerProps) {
+export function StoryPlayer({story}: {story: Story}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isLocked} = useLock();
+  const isLinked = useIsLinkedActivity();
   const {playNarration, autoplayNarration, stopNarration} = useNarration();
   const acceptPlayback = useTapGuard(REPLAY_INTERVAL_MS);
   // The end page follows the story's own pages.

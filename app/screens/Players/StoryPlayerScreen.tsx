@@ -5,12 +5,10 @@ import {StoryPlayer} from '../../components/players/StoryPlayer';
 
 export function StoryPlayerScreen({
   route,
-}: StaticScreenProps<{itemId: string; isLinked?: boolean}>) {
-  const {itemId, isLinked = false} = route.params;
-
+}: StaticScreenProps<{itemId: string}>) {
   return (
-    <PlayableItemLoader kind="story" itemId={itemId}>
-      {story => <StoryPlayer story={story} isLinked={isLinked} />}
+    <PlayableItemLoader kind="story" itemId={route.params.itemId}>
+      {story => <StoryPlayer story={story} />}
     </PlayableItemLoader>
   );
 }

@@ -83,7 +83,6 @@ function SearchResults({
       contentContainerStyle={styles.list}
       renderItem={({item: target}) => (
         <ListRow
-          aria-label={`${target.name}, ${target.typeName}`}
           leading={<Thumbnail imageId={target.imageId} />}
           label={target.name}
           description={target.typeName}

@@ -1,10 +1,12 @@
 import type {Page} from '@playwright/test';
 
+import {matchName} from '../../support/matchName';
+
 type Role = Parameters<Page['getByRole']>[0];
 
-/** Clicks the control whose accessible name is exactly `name`. */
+/** Clicks the control called `name`. */
 export function clickControl(page: Page, name: string, role: Role = 'button') {
-  return page.getByRole(role, {name, exact: true}).click();
+  return page.getByRole(role, {name: matchName(name)}).click();
 }
 
 /** Clicks each named button in turn. */

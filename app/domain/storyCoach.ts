@@ -164,9 +164,9 @@ function findLongSentences(sentences: Excerpt[]): Excerpt[] {
 }
 
 /**
- * Returns at most one hint for each rule that a draft departs from, limited to
- * one page if `onlyPageIndex` is given. The rules match English word patterns,
- * so a hint is advice and never a validation error.
+ * Returns at most one hint for each rule that a draft departs from, in page
+ * order, limited to one page if `onlyPageIndex` is given. The rules match
+ * English word patterns, so a hint is advice and never a validation error.
  */
 export function listStoryHints(
   pageTexts: string[],
@@ -198,5 +198,5 @@ export function listStoryHints(
     ),
     ...buildHints('tooManyInstructions', findExcessInstructions(sentences)),
     ...buildHints('longSentence', findLongSentences(sentences)),
-  ];
+  ].sort((first, second) => first.pageIndexes[0] - second.pageIndexes[0]);
 }

@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {clickControl} from './support/controls';
 import {openPreview} from './support/openPreview';
 import {test} from './support/previewTest';
 import {renderPdf} from './support/renderPdf';
@@ -8,13 +9,13 @@ test('a choice board exported from the app prints with its pictures and credits'
   context,
 }) => {
   await openPreview(page);
-  await page.getByRole('button', {name: 'Choices'}).click();
-  await page.getByRole('radio', {name: 'Templates'}).click();
-  await page.getByRole('button', {name: 'More options for Snack time'}).click();
-  await page.getByRole('button', {name: 'Export'}).click();
+  await clickControl(page, 'Choices');
+  await clickControl(page, 'Templates', 'radio');
+  await clickControl(page, 'More options for Snack time');
+  await clickControl(page, 'Export');
 
   const download = page.waitForEvent('download');
-  await page.getByRole('button', {name: 'Share PDF'}).click();
+  await clickControl(page, 'Share PDF');
   await download;
   const {html} = await page.evaluate(() => window.previewLog.pdfRequests[0]);
   const pdf = await renderPdf(await context.newPage(), html);

@@ -143,6 +143,21 @@ test('a lost picture file is reported, and the other pictures still print', asyn
   expect(screen.getByText(/^1 picture could not be opened/)).toBeVisible();
 });
 
+test('a photo without transparency is embedded as JPEG', async () => {
+  const {imageProcessor, printer} = await openExport();
+  const opaqueWebpHeader = btoa('RIFF0000WEBPVP8 00000000');
+  jest
+    .spyOn(imageProcessor, 'createDataUri')
+    .mockImplementation(
+      async (_source, _maxEdge, format = 'webp') =>
+        `data:image/${format};base64,${opaqueWebpHeader}`,
+    );
+
+  await pressControl('Share PDF');
+
+  expect(printer.requests[0].html).toContain('src="data:image/jpeg');
+});
+
 test('Cancel keeps the share sheet closed', async () => {
   const services = await openExport();
   const finishPrinting = deferPrinting(services);
@@ -169,10 +184,13 @@ test('an export after a cancelled one shares one file', async () => {
 
 test('a second tap while the share sheet opens does nothing', async () => {
   const {printer, sharing} = await openExport();
-  jest.spyOn(sharing, 'shareFile').mockReturnValue(new Promise(() => {}));
+  const shareSheet = Promise.withResolvers<void>();
+  jest.spyOn(sharing, 'shareFile').mockReturnValue(shareSheet.promise);
   await pressControl('Share PDF');
 
   await pressControl('Share PDF');
+  await act(async () => shareSheet.resolve());
+  await flushUpdates();
 
   expect(printer.requests).toHaveLength(1);
 });

@@ -1,17 +1,12 @@
 import type {Page} from '@playwright/test';
 import {ACADEMY_MODULES} from '../../app/content/academy/academyModules';
+import {clickButtons} from '../e2e/support/controls';
 import {captureScreen} from './support/captureScreen';
 
 const [firstModule] = ACADEMY_MODULES;
 
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) {
-    await page.getByRole('button', {name}).last().click();
-  }
-}
-
 function openQuiz(page: Page) {
-  return pressButtons(page, 'Academy', firstModule.title, 'Quiz');
+  return clickButtons(page, 'Academy', firstModule.title, 'Quiz');
 }
 
 async function finishQuiz(page: Page, correctCount: number) {
@@ -19,7 +14,7 @@ async function finishQuiz(page: Page, correctCount: number) {
   for (const [index, {options, answerIndex}] of firstModule.quiz.entries()) {
     const chosenIndex =
       index < correctCount ? answerIndex : (answerIndex + 1) % options.length;
-    await pressButtons(
+    await clickButtons(
       page,
       options[chosenIndex].text,
       index < 4 ? 'Next question' : 'See my result',
@@ -34,18 +29,18 @@ for (const [name, scenario, variants] of [
   ['academy-complete', 'academyComplete', 'phone'],
 ] as const) {
   captureScreen(name, {scenario, variants}, async page => {
-    await pressButtons(page, 'Academy');
+    await clickButtons(page, 'Academy');
     await page.getByText('modules complete').waitFor();
   });
 }
 
 captureScreen('academy-lesson', {variants: 'all'}, async page => {
-  await pressButtons(page, 'Academy', firstModule.title, 'Next');
+  await clickButtons(page, 'Academy', firstModule.title, 'Next');
   await page.getByText('Lesson 2 of 4').waitFor();
 });
 
-captureScreen('academy-lesson-example', {variants: 'all'}, async page => {
-  await pressButtons(page, 'Academy', firstModule.title, 'Next', 'Next');
+captureScreen('academy-lesson-example', {}, async page => {
+  await clickButtons(page, 'Academy', firstModule.title, 'Next', 'Next');
   await page.getByText('Think of one thing').scrollIntoViewIfNeeded();
 });
 
@@ -56,13 +51,13 @@ captureScreen('academy-question', {}, async page => {
 
 captureScreen('academy-answer-correct', {}, async page => {
   await openQuiz(page);
-  await pressButtons(page, 'To help the learner understand');
+  await clickButtons(page, 'To help the learner understand a situation');
   await page.getByText('That’s right').waitFor();
 });
 
 captureScreen('academy-answer-incorrect', {variants: 'all'}, async page => {
   await openQuiz(page);
-  await pressButtons(page, 'To give the learner reading');
+  await clickButtons(page, 'To give the learner reading practice');
   await page.getByText('Not quite').waitFor();
 });
 

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {clickButtons, clickControl} from '../e2e/support/controls';
 import {captureScreen} from './support/captureScreen';
 
 async function openExport(
@@ -7,12 +8,11 @@ async function openExport(
   title: string,
   tab?: string,
 ) {
-  await page.getByRole('button', {name: area}).click();
+  await clickControl(page, area);
   if (tab) {
-    await page.getByRole('radio', {name: tab}).click();
+    await clickControl(page, tab, 'radio');
   }
-  await page.getByRole('button', {name: `More options for ${title}`}).click();
-  await page.getByRole('button', {name: 'Export'}).click();
+  await clickButtons(page, `More options for ${title}`, 'Export');
   await page.getByRole('heading', {name: 'Export'}).waitFor();
 }
 

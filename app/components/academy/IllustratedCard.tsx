@@ -6,8 +6,9 @@ import {areaColors} from '../../styles/palettes';
 import {Card} from '../Card';
 import {Picture} from '../Picture';
 
-const PICTURE_HEIGHT_RATIO = 0.19;
-const MIN_PICTURE_HEIGHT = 96;
+const PICTURE_HEIGHT_RATIO = 0.17;
+const MIN_PICTURE_HEIGHT = 80;
+const MAX_PICTURE_HEIGHT = 220;
 
 export function IllustratedCard({
   imageId,
@@ -23,10 +24,12 @@ export function IllustratedCard({
 
   return (
     <Card style={styles.card}>
-      <Picture
-        imageId={imageId}
-        style={[styles.picture, {minHeight: height}]}
-      />
+      <View style={styles.panel}>
+        <Picture
+          imageId={imageId}
+          style={[styles.picture, {minHeight: height}]}
+        />
+      </View>
       <View style={styles.body}>{children}</View>
     </Card>
   );
@@ -34,8 +37,10 @@ export function IllustratedCard({
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, padding: 0, gap: 0, overflow: 'hidden'},
-  picture: {
+  picture: {flexGrow: 1, maxHeight: MAX_PICTURE_HEIGHT},
+  panel: {
     flexGrow: 1,
+    justifyContent: 'center',
     padding: spacing.md,
     borderTopWidth: 5,
     borderTopColor: areaColors.academy.strip,

@@ -1,7 +1,7 @@
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {useStyles} from '../../context/ThemeContext';
 import {estimateMinutes, type AcademyModule} from '../../domain/academy';
@@ -13,6 +13,8 @@ import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Thumbnail} from '../Picture';
 import {Touchable} from '../Touchable';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 interface ModuleCardProps {
   module: AcademyModule;
@@ -30,6 +32,8 @@ export function ModuleCard({
 }: ModuleCardProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const thumbnailSize =
+    useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 44 : 64;
   const isComplete = progress?.completed ?? false;
   const status = [
     isComplete && t('academy.complete'),
@@ -46,8 +50,11 @@ export function ModuleCard({
   const pendingColor = isNext ? 'accent' : 'secondaryText';
 
   return (
-    <Touchable onPress={onPress} style={[styles.card, isNext && styles.next]}>
-      <Thumbnail imageId={module.imageId} size={64} />
+    <Touchable
+      aria-label={`${module.title}, ${module.summary} ${status}`}
+      onPress={onPress}
+      style={[styles.card, isNext && styles.next]}>
+      <Thumbnail imageId={module.imageId} size={thumbnailSize} />
       <View style={styles.text}>
         <AppText weight="semibold">{module.title}</AppText>
         <AppText variant="label" color="secondaryText">

@@ -21,14 +21,16 @@ import {ExportProgressDialog} from './ExportProgressDialog';
 import {SheetPreview} from './SheetPreview';
 
 const PAPERS: Paper[] = ['letter', 'a4'];
-const OPTION_PREVIEW_HEIGHT = 76;
-/** The share of the window height that the large preview takes, with and without layout options. */
-const PREVIEW_HEIGHT_RATIOS = {withOptions: 0.31, alone: 0.46};
+const OPTION_PREVIEW_HEIGHT = 72;
+/** The large preview's share of the window height; compact when it sits above layout options. */
+const PREVIEW_RATIO = 0.46;
+const COMPACT_PREVIEW_RATIO = 0.33;
 
 export function ExportForm({item}: {item: Item}) {
   const {t} = useTranslation();
   const {locale} = useServices();
-  const {height} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
+  const isLandscape = width > height;
   const layouts = LAYOUTS_BY_KIND[item.kind];
   const hasOptions = layouts.length > 1;
   const [layout, setLayout] = useState(layouts[0]);
@@ -40,15 +42,21 @@ export function ExportForm({item}: {item: Item}) {
 
   return (
     <>
-      <ScrollView contentContainerStyle={columnStyles.scrollContent}>
-        <View style={styles.preview}>
+      <ScrollView
+        contentContainerStyle={[
+          columnStyles.scrollContent,
+          isLandscape && styles.columns,
+        ]}>
+        <View style={[styles.preview, isLandscape && styles.previewColumn]}>
           <SheetPreview
             item={item}
             layout={layout}
             paper={paper}
             height={
               height *
-              PREVIEW_HEIGHT_RATIOS[hasOptions ? 'withOptions' : 'alone']
+              (hasOptions && !isLandscape
+                ? COMPACT_PREVIEW_RATIO
+                : PREVIEW_RATIO)
             }
           />
           <AppText
@@ -64,7 +72,7 @@ export function ExportForm({item}: {item: Item}) {
             })}
           </AppText>
         </View>
-        <Card>
+        <Card style={isLandscape && styles.optionsColumn}>
           {hasOptions && (
             <OptionCards
               label={t('export.layout')}
@@ -127,6 +135,13 @@ export function ExportForm({item}: {item: Item}) {
 }
 
 const styles = StyleSheet.create({
+  columns: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+  },
+  previewColumn: {flex: 2},
+  optionsColumn: {flex: 3, padding: spacing.md, gap: spacing.sm},
   preview: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
   title: {maxWidth: '100%', marginTop: spacing.md},
   footer: {

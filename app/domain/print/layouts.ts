@@ -1,3 +1,4 @@
+import {splitIntoChunks} from '../chunks';
 import type {ItemKind} from '../records';
 
 export type PrintLayout =
@@ -41,7 +42,5 @@ export function paginateEntries<Entry>(
     layout === 'checklist'
       ? Math.ceil(entries.length / sheetCount)
       : MAX_ENTRIES_PER_SHEET[layout];
-  return Array.from({length: sheetCount}, (_, index) =>
-    entries.slice(index * entriesPerSheet, (index + 1) * entriesPerSheet),
-  );
+  return splitIntoChunks(entries, entriesPerSheet);
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ExportForm} from '../../components/export/ExportForm';
+import {MissingState} from '../../components/library/MissingState';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {useItem} from '../../hooks/useItems';
@@ -15,27 +16,30 @@ export function ExportScreen({route}: StaticScreenProps<{itemId: string}>) {
   return (
     <Screen title={t('export.title')} layout="bare">
       <QueryContent query={itemQuery}>
-        {item =>
-          item && item.entries.length > 0 ? (
+        {item => {
+          if (item === null) {
+            return <MissingState />;
+          }
+          return item.entries.length > 0 ? (
             <ExportForm item={item} />
           ) : (
-            <NothingToExport reason={item ? 'empty' : 'deleted'} />
-          )
-        }
+            <NothingToPrint />
+          );
+        }}
       </QueryContent>
     </Screen>
   );
 }
 
-function NothingToExport({reason}: {reason: 'empty' | 'deleted'}) {
+function NothingToPrint() {
   const {t} = useTranslation();
   const navigation = useNavigation();
 
   return (
     <EmptyState
       imageIds={['printer']}
-      title={t(`export.${reason}.title`)}
-      message={t(`export.${reason}.message`)}>
+      title={t('export.empty.title')}
+      message={t('export.empty.message')}>
       <Button label={t('export.goBack')} onPress={() => navigation.goBack()} />
     </EmptyState>
   );

@@ -5,18 +5,13 @@ import {
   buildBoard,
   openTestLibrary,
 } from '../database/testLibrary';
+import {clickControl, waitForText} from '../e2e/support/controls';
 import {editManifest, exportBytes, rezip} from '../shareFile/testShareFile';
 import {captureScreen} from './support/captureScreen';
 
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true}).click();
-
-const waitForText = (page: Page, text: string) =>
-  page.getByText(text).last().waitFor();
-
 async function openLibraryExport(page: Page) {
-  await page.getByRole('tab', {name: 'Settings'}).click();
-  await pressButton(page, 'Export library');
+  await clickControl(page, 'Settings', 'tab');
+  await clickControl(page, 'Export library');
 }
 
 async function createFile(boardTitle = 'Snacks') {
@@ -27,9 +22,9 @@ async function createFile(boardTitle = 'Snacks') {
 }
 
 async function chooseFile(page: Page, bytes: Uint8Array) {
-  await page.getByRole('tab', {name: 'Settings'}).click();
+  await clickControl(page, 'Settings', 'tab');
   const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Import a file');
+  await clickControl(page, 'Import a file');
   await (
     await chooser
   ).setFiles({
@@ -41,11 +36,11 @@ async function chooseFile(page: Page, bytes: Uint8Array) {
 
 async function importFile(page: Page, bytes: Uint8Array) {
   await chooseFile(page, bytes);
-  await pressButton(page, 'Add to library');
+  await clickControl(page, 'Add to library');
 }
 
 captureScreen('share-section', {}, async page => {
-  await page.getByRole('tab', {name: 'Settings'}).click();
+  await clickControl(page, 'Settings', 'tab');
   await page
     .getByRole('heading', {name: 'Share files'})
     .evaluate(heading => heading.scrollIntoView({block: 'center'}));
@@ -56,7 +51,7 @@ captureScreen(
   {scenario: 'shareFileLibrary', variants: 'all'},
   async page => {
     await page.getByRole('button', {name: /^Schedules/}).click();
-    await pressButton(page, 'More options for Morning routine');
+    await clickControl(page, 'More options for Morning routine');
     await page.getByText('Share file').click();
     await waitForText(page, 'This file will hold');
   },
@@ -81,7 +76,7 @@ captureScreen(
   {scenario: 'shareFileLibrary,shareFileStalledWrites'},
   async page => {
     await openLibraryExport(page);
-    await pressButton(page, 'Share file');
+    await clickControl(page, 'Share file');
     await waitForText(page, 'Making the file');
   },
 );
@@ -111,7 +106,7 @@ for (const [name, boardTitle] of [
 ]) {
   captureScreen(`share-import-${name}`, {}, async page => {
     await importFile(page, await createFile());
-    await pressButton(page, 'Done');
+    await clickControl(page, 'Done');
     await importFile(page, await createFile(boardTitle));
     await waitForText(page, 'Your library is up to date');
   });

@@ -13,6 +13,7 @@ import {
   HEADER_GAP,
   HEADER_HEIGHT,
   MARGIN,
+  MAX_STORY_PICTURE_HEIGHT,
   ROW_GAP,
   TILE_GAP,
 } from '../../domain/print/geometry';
@@ -93,7 +94,7 @@ function Slot({entry: {imageId, text}, number, layout, size}: SlotProps) {
     <Picture
       imageId={imageId}
       isThumbnail
-      style={layout === 'checklist' ? styles.rowPicture : styles.fill}
+      style={layout === 'checklist' ? styles.rowPicture : styles.picture}
     />
   );
 
@@ -175,6 +176,7 @@ const styles = StyleSheet.create({
   },
   slots: {flexDirection: 'row', flexWrap: 'wrap'},
   fill: {flex: 1},
+  picture: {flex: 1, maxHeight: MAX_STORY_PICTURE_HEIGHT},
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -194,7 +196,7 @@ const styles = StyleSheet.create({
   },
   rowPicture: {height: '88%', aspectRatio: 1},
   checkbox: {width: 40, height: 40, borderWidth: 3, borderRadius: 10},
-  page: {justifyContent: 'center', gap: 20},
+  page: {justifyContent: 'space-around', gap: 20},
   prose: {overflow: 'hidden', padding: 24, borderRadius: 16, lineHeight: 32},
   tile: {
     justifyContent: 'center',

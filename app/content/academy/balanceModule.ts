@@ -9,7 +9,7 @@ export const BALANCE_MODULE: AcademyModule = {
     {
       id: 'sentence-types',
       title: 'Two kinds of sentences',
-      imageId: 'books',
+      imageId: 'swing',
       paragraphs: [
         'A describing sentence tells how things are. It may give a fact, a reason, or what other people know or feel: “The bell means that recess is over.”',
         'A coaching sentence suggests what to do: “I can walk to the door.” Orders and promises count as coaching too, but a gentle “I can” or “I will try” leaves room for a hard day.',
@@ -25,7 +25,7 @@ export const BALANCE_MODULE: AcademyModule = {
     {
       id: 'four-to-one',
       title: 'Four to one',
-      imageId: 'abacus',
+      imageId: 'circle-time',
       paragraphs: [
         'Write at least four describing sentences for each coaching sentence, and coach the learner no more than once in a story. A story with no coaching at all is fine.',
         'With more than that, a story becomes a list of rules. If you need to show steps in order, make a schedule instead.',
@@ -57,7 +57,7 @@ export const BALANCE_MODULE: AcademyModule = {
     {
       id: 'helpers',
       title: 'Say who will help',
-      imageId: 'teacher',
+      imageId: 'help',
       paragraphs: [
         'The learner is not the only one with a part to play. Tell what the people around them will do.',
         'Then make sure that it happens. If the story says that a break card works, everyone needs to honor that card, from the very first time.',

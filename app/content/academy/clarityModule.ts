@@ -9,7 +9,7 @@ export const CLARITY_MODULE: AcademyModule = {
     {
       id: 'literal-words',
       title: 'Say what you mean',
-      imageId: 'pencil',
+      imageId: 'write',
       paragraphs: [
         'Many autistic people take words at face value. “In a second” is then a broken promise, and “butterflies in my stomach” is alarming.',
         'Read each sentence as if every word were exactly true. If the meaning changes, choose plainer words. Be honest about discomfort as well: if something may hurt, say so calmly.',
@@ -25,7 +25,7 @@ export const CLARITY_MODULE: AcademyModule = {
     {
       id: 'room-for-change',
       title: 'Leave room for change',
-      imageId: 'calendar',
+      imageId: 'clock',
       paragraphs: [
         'A story can be remembered word for word. If it says “always” and one day is different, the story has made that day harder.',
         'Use “usually”, “sometimes”, “about” and “may” for anything that you cannot guarantee. Keep “always” and “never” for the few things that are certain.',
@@ -41,7 +41,7 @@ export const CLARITY_MODULE: AcademyModule = {
     {
       id: 'one-idea',
       title: 'One idea at a time',
-      imageId: 'blocks',
+      imageId: 'swim',
       paragraphs: [
         'Give each sentence one idea, and each page one to three sentences. A young child may do best with just a few words on a page.',
         'Use the words that the learner uses, and keep to the same word for the same thing. If it is a “break” on page 2, do not call it a “rest” on page 3.',
@@ -58,7 +58,7 @@ export const CLARITY_MODULE: AcademyModule = {
     {
       id: 'three-parts',
       title: 'Beginning, middle and end',
-      imageId: 'book',
+      imageId: 'read',
       paragraphs: [
         'The beginning names the topic, starting from something familiar. The middle adds the details in order. The end sums up and reassures.',
         'Say how the learner will know that the event is over, and what comes next. That is often the page that matters most.',

@@ -25,7 +25,7 @@ export const PREPARATION_MODULE: AcademyModule = {
     {
       id: 'ask',
       title: 'Ask the learner',
-      imageId: 'talk',
+      imageId: 'listen',
       paragraphs: [
         'The learner knows the most about how it feels. Ask in the way that suits them: talking, drawing, pointing at photos or using a communication device. Leave plenty of time for an answer.',
         'Then ask others who are there, such as a parent, an aide or a bus driver. Each sees a different part of the day.',
@@ -51,7 +51,7 @@ export const PREPARATION_MODULE: AcademyModule = {
     {
       id: 'six-questions',
       title: 'Answer six questions',
-      imageId: 'question',
+      imageId: 'line-up',
       paragraphs: [
         'Check your notes against six questions: where, when, who, what, how and why. “Why” is the one most often left out, because it seems obvious to the writer.',
         'Get the facts right. If you do not know which room the appointment is in, call and ask, or leave it out.',

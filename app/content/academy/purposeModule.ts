@@ -9,7 +9,7 @@ export const PURPOSE_MODULE: AcademyModule = {
     {
       id: 'missing-information',
       title: 'Fill in what is missing',
-      imageId: 'story-time',
+      imageId: 'haircut',
       paragraphs: [
         'Most of daily life is never explained. Nobody says how long a haircut takes, why the alarm is so loud, or when the teacher is coming back. For many autistic people, not knowing is the hardest part.',
         'A story puts that information into a few calm words and pictures that can be read again and again. Its goal is understanding. Behavior may change as a result, but that is not the test of a good story.',

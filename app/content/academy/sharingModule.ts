@@ -9,7 +9,7 @@ export const SHARING_MODULE: AcademyModule = {
     {
       id: 'pictures',
       title: 'Pick pictures that explain',
-      imageId: 'camera',
+      imageId: 'take-a-break',
       paragraphs: [
         'Use one uncluttered picture on each page, showing what the words say. Show what helps, not what goes wrong.',
         'Photos are good for a particular place or person. But some learners take every detail as part of the message, down to the color of a shirt. For them, a simple drawing carries over to other days more easily.',

@@ -9,7 +9,7 @@ export const VOICE_MODULE: AcademyModule = {
     {
       id: 'point-of-view',
       title: '“I” or “they”, not “you”',
-      imageId: 'talk',
+      imageId: 'seat-belt',
       paragraphs: [
         '“You” points a finger. Even a friendly sentence starts to sound like an order.',
         'Write as “I” or “we” for most young children. For teens and adults, the third person often feels more respectful: use a name, or write about “many people”, as a magazine would.',
@@ -24,7 +24,7 @@ export const VOICE_MODULE: AcademyModule = {
     {
       id: 'no-demands',
       title: 'Give the reason',
-      imageId: 'light-bulb',
+      imageId: 'library',
       paragraphs: [
         '“Should”, “must” and “have to” add pressure and no information. The learner has probably heard the rule many times already.',
         'When one of these words turns up in your draft, ask yourself why the rule exists. Write that down instead.',
@@ -40,7 +40,7 @@ export const VOICE_MODULE: AcademyModule = {
     {
       id: 'no-judgments',
       title: 'Leave out labels',
-      imageId: 'heart',
+      imageId: 'share',
       paragraphs: [
         'Words such as “bad”, “naughty” and “rude” judge the person, and a story repeats them at every reading. Even “good girl” suggests that she could stop being one.',
         'Never put a difficult behavior in the learner’s own voice. If it needs a mention, speak of people in general, then move on to what helps.',
@@ -56,7 +56,7 @@ export const VOICE_MODULE: AcademyModule = {
     {
       id: 'no-mind-reading',
       title: 'Do not decide their feelings',
-      imageId: 'think',
+      imageId: 'birthday-party',
       paragraphs: [
         'Writing as “I” puts words in someone’s mouth. “I love parties” may be untrue, and it tells the learner that what they really feel is a mistake.',
         'State a feeling as a fact only if the learner has told or shown you. Otherwise, offer it as something that may happen.',

@@ -33,7 +33,7 @@ export const APPOINTMENT_STORIES = [
   ]),
   defineClassic('classic-dentist', 'Going to the dentist', [
     [
-      'brush-teeth',
+      'tooth',
       'My teeth help me bite and chew. Brushing helps to keep them healthy.',
     ],
     [

@@ -114,9 +114,9 @@ export const SCHEDULE_TEMPLATES: Schedule[] = [
   defineSchedule('template-store', 'Going to the store', 'review', [
     ['put-on-shoes', 'Shoes on'],
     ['seat-belt', 'Seat belt on'],
-    ['store', 'Go into the store'],
-    ['shopping-cart', 'Fill the cart'],
-    ['line-up', 'Wait and pay'],
+    ['store', 'Get our things'],
+    ['line-up', 'Wait in line'],
+    ['bank-card', 'Pay'],
     ['home', 'Go home'],
   ]),
 ];

@@ -11,6 +11,9 @@ export const BOTTOM_MARGIN = 20;
 export const ROW_GAP = 8;
 export const TILE_GAP = 14;
 
+/** A 512 px starter drawing looks soft when it is printed any larger. */
+export const MAX_STORY_PICTURE_HEIGHT = 420;
+
 const MAX_ROW_HEIGHT = 116;
 /** Cards have one size on every paper, so that a reprint matches a laminated set. */
 const STEP_CARD_SIZE = {width: 144, height: 144};

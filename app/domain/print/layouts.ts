@@ -19,7 +19,7 @@ const MAX_ENTRIES_PER_SHEET: Record<PrintLayout, number> = {
   storyPages: 1,
 };
 
-/** The longest picture edge in pixels: at least 150 dpi at the printed size. */
+/** The longest picture edge in pixels: about 150 dpi or more at the printed size. */
 export const MAX_PICTURE_EDGES: Record<PrintLayout, number> = {
   checklist: 320,
   stepCards: 400,

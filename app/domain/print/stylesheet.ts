@@ -7,6 +7,7 @@ import {
   HEADER_GAP,
   HEADER_HEIGHT,
   MARGIN,
+  MAX_STORY_PICTURE_HEIGHT,
   ROW_GAP,
   TILE_GAP,
 } from './geometry';
@@ -76,6 +77,7 @@ footer { display: flex; align-items: flex-end; height: ${FOOTER_HEIGHT}pt; margi
 
 .page { display: flex; flex-direction: column; justify-content: center; gap: 20pt; height: 100%; }
 .page .picture { flex: 1; }
+.page img { max-height: ${MAX_STORY_PICTURE_HEIGHT}pt; margin: auto; }
 .prose { padding: 22pt 26pt; border-radius: 16pt; background: ${tint}; }
 .prose:empty, .tile .caption:empty { display: none; }
 `;

@@ -1,3 +1,4 @@
+import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
 import type {AudioPlayer} from './audio/AudioPlayer';
 import type {Microphone} from './audio/Microphone';
@@ -16,6 +17,7 @@ import type {
 } from './device/Device';
 import type {DocumentPicker, Printer, Sharing} from './documents/Documents';
 import type {FileStore} from './files/FileStore';
+import type {ImageSearch} from './imageSearch/ImageSearch';
 import type {ImageProcessor} from './media/ImageProcessor';
 import type {MediaPicker} from './media/MediaPicker';
 import type {TimerNotifications} from './notifications/TimerNotifications';
@@ -38,7 +40,11 @@ export interface Services {
   /** The keychain. */
   secrets: KeyValueStore;
   files: FileStore;
+  /** Sends the API client's requests. Files go through `transfers`. */
+  httpAdapter: AxiosAdapter;
   transfers: Transfers;
+  /** Null if the build has no server. */
+  imageSearch: ImageSearch | null;
 
   permissions: Permissions;
   mediaPicker: MediaPicker;

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import * as SplashScreen from 'expo-splash-screen';
 import clickSound from '../../assets/sounds/click.wav';
 import {resolveServerUrl} from '../config/serverUrl';
+import {createServerServices} from './api/createServerServices';
 import {AudioSession} from './audio/AudioSession';
 import {createPhoneAudioPlayer} from './audio/phoneAudioPlayer';
 import {createPhoneMicrophone} from './audio/phoneMicrophone';
@@ -42,10 +43,15 @@ export function createPhoneServices(): Services {
   const audioSession = new AudioSession();
   audioSession.restorePlaybackMode();
 
+  const serverUrl = resolveServerUrl(
+    process.env.EXPO_PUBLIC_SERVER_URL,
+    __DEV__ ? Constants.expoConfig?.hostUri : undefined,
+  );
+
   return {
-    serverUrl: resolveServerUrl(
-      process.env.EXPO_PUBLIC_SERVER_URL,
-      __DEV__ ? Constants.expoConfig?.hostUri : undefined,
+    ...createServerServices(
+      serverUrl,
+      createPhoneTransfers(phoneFileStore, phoneIds),
     ),
     clock: phoneClock,
     ids: phoneIds,
@@ -55,7 +61,6 @@ export function createPhoneServices(): Services {
     preferences: AsyncStorage,
     secrets: phoneSecrets,
     files: phoneFileStore,
-    transfers: createPhoneTransfers(phoneFileStore, phoneIds),
 
     permissions: phonePermissions,
     mediaPicker: phoneMediaPicker,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {resolveServerUrl} from '../../app/config/serverUrl';
+import {createServerServices} from '../../app/services/api/createServerServices';
 import {createPhoneSpeech} from '../../app/services/audio/phoneSpeech';
 import * as device from '../../app/services/device/phoneDevice';
 import type {Services} from '../../app/services/Services';
@@ -23,12 +24,14 @@ const audioSession = {waitUntilIdle: async () => {}, restorePlaybackMode() {}};
 /** The phone's adapter wherever its library runs in a browser, else a stand-in. */
 export async function createBrowserServices(): Promise<Services> {
   const files = await createBrowserFileStore();
+  const serverUrl = resolveServerUrl(
+    new URLSearchParams(location.search).get('serverUrl') ??
+      process.env.EXPO_PUBLIC_SERVER_URL,
+    location.host,
+  );
 
   return {
-    serverUrl: resolveServerUrl(
-      process.env.EXPO_PUBLIC_SERVER_URL,
-      location.host,
-    ),
+    ...createServerServices(serverUrl, createFetchTransfers(files, fetch)),
     clock: device.phoneClock,
     ids: device.phoneIds,
     hashing: device.phoneHashing,
@@ -41,7 +44,6 @@ export async function createBrowserServices(): Promise<Services> {
       removeItem: key => AsyncStorage.removeItem(`secret.${key}`),
     },
     files,
-    transfers: createFetchTransfers(files, fetch),
 
     permissions: browserPermissions,
     mediaPicker: browserMediaPicker,

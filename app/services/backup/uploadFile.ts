@@ -1,0 +1,54 @@
+import {getRemoteKey} from '../../domain/snapshot/mediaPath';
+import {ApiError, hasStatus, NetworkError} from '../api/errors';
+import type {FileStore} from '../files/FileStore';
+import {assertNotAborted} from '../shareFile/transferProgress';
+import type {FileTransfer} from './transferFiles';
+
+/** The server's limit. It may drop a larger upload before its 413 can be read. */
+const MAX_FILE_BYTE_COUNT = 2 ** 30;
+
+async function isUploadable(files: FileStore, path: string): Promise<boolean> {
+  return (
+    (await files.hasFile(path)) &&
+    (await files.getByteCount(path)) <= MAX_FILE_BYTE_COUNT
+  );
+}
+
+async function isDamaged(files: FileStore, path: string): Promise<boolean> {
+  const sha256 = await files.computeSha256(path).catch(() => null);
+  return sha256 !== getRemoteKey(path);
+}
+
+/** `Transfers` rejects in the same way for an unreadable file and a lost connection. */
+function mayIndicateDamage(error: unknown): boolean {
+  return (
+    error instanceof NetworkError ||
+    (error instanceof ApiError && error.code === 'checksum_mismatch')
+  );
+}
+
+/** Skips a file that is missing, damaged or too large. */
+export const uploadFile: FileTransfer = async (
+  {services: {files}, repositories, api, signal},
+  path,
+  onProgress,
+) => {
+  if (!(await isUploadable(files, path))) {
+    return 'skipped';
+  }
+  const remoteKey = getRemoteKey(path);
+  try {
+    await api.uploadMedia(remoteKey, {path, signal, onProgress});
+  } catch (error) {
+    assertNotAborted(signal);
+    if (
+      hasStatus(error, 413) ||
+      (mayIndicateDamage(error) && (await isDamaged(files, path)))
+    ) {
+      return 'skipped';
+    }
+    throw error;
+  }
+  await repositories.backupState.markUploaded(remoteKey);
+  return 'transferred';
+};

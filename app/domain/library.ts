@@ -16,15 +16,14 @@ interface LibraryRecords {
   imageTags: {imageId: string; tagId: string}[];
 }
 
-/** The narrowest grid cell of each density, in points. */
-const MIN_CELL_WIDTHS: Record<GridDensity, number> = {
-  large: 144,
-  medium: 96,
-  small: 72,
+const MIN_COLUMN_COUNTS: Record<GridDensity, number> = {
+  large: 2,
+  medium: 3,
+  small: 4,
 };
 
-/** On a tablet, pictures grow as well as columns. */
-const TABLET_CELL_SCALE = 1.4;
+/** The widths, in points, that those counts fill. A tablet's pictures are larger. */
+const REFERENCE_WIDTHS = {phone: 400, tablet: 500};
 
 const MAX_TAG_SUGGESTION_COUNT = 9;
 
@@ -124,7 +123,7 @@ export function getColumnCount(
   density: GridDensity,
   isTablet: boolean,
 ): number {
-  const minCellWidth =
-    MIN_CELL_WIDTHS[density] * (isTablet ? TABLET_CELL_SCALE : 1);
-  return Math.max(1, Math.floor(gridWidth / minCellWidth));
+  const minCount = MIN_COLUMN_COUNTS[density];
+  const scale = gridWidth / REFERENCE_WIDTHS[isTablet ? 'tablet' : 'phone'];
+  return Math.max(minCount, Math.round(minCount * scale));
 }

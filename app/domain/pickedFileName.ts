@@ -1,9 +1,10 @@
 import {MAX_NAME_LENGTH} from '../constants/limits';
 import {truncateText} from './text';
 
-/** Cameras and pickers number their files, or call them all the same. */
-const GENERATED_NAME =
-  /\d{3}|^(image|img|photo|picture|video|movie|screenshot|download|untitled)[\s\d()]*$/i;
+/** A counter, a timestamp, or the first two groups of a UUID. */
+const SERIAL_NUMBER = /\d{3}|[\da-f]{8} [\da-f]{4}/i;
+const GENERIC_NAME =
+  /^(image|img|photo|picture|video|movie|screenshot|download|untitled)?[\s\d()]*$/i;
 
 /** Turns `our-car.jpg` into "Our car". Returns null for a name that no person chose. */
 export function deriveNameFromFile(fileName: string | null): string | null {
@@ -11,7 +12,7 @@ export function deriveNameFromFile(fileName: string | null): string | null {
     .replace(/\.[^.]*$/, '')
     .replace(/[\s_-]+/g, ' ')
     .trim();
-  if (words === '' || GENERATED_NAME.test(words)) {
+  if (SERIAL_NUMBER.test(words) || GENERIC_NAME.test(words)) {
     return null;
   }
   return truncateText(

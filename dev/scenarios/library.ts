@@ -90,7 +90,7 @@ async function seedLargeLibrary(services: Services, imageCount: number) {
   );
 }
 
-/** The clips have posters, but their files are not videos: playing one fails. */
+/** The clips have posters but no video files, so playing one fails. */
 async function seedOwnVideos(services: Services) {
   const {videos} = await openRepositories(services);
   const samples = [
@@ -111,7 +111,8 @@ async function seedOwnVideos(services: Services) {
       await resolveStarterUri(services, starterId),
       paths.temporaryPosterPath,
     );
-    await videos.add({...fields, ...paths});
+    const {path} = await videos.add({...fields, ...paths});
+    await services.files.deleteFile(path);
   }
 }
 

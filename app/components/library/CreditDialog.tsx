@@ -11,6 +11,16 @@ interface CreditDialogProps {
   onClose: () => void;
 }
 
+/** Drops the line breaks and rules with which a license file is laid out for 80 columns. */
+function reflowText(text: string): string {
+  return text
+    .replace(/-{4,}/g, '')
+    .trim()
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
+    .join('\n\n');
+}
+
 /** Addresses are selectable text and not links, so that no tap leaves the app. */
 export function CreditDialog({credit, onClose}: CreditDialogProps) {
   const {t} = useTranslation();
@@ -30,7 +40,7 @@ export function CreditDialog({credit, onClose}: CreditDialogProps) {
       />
       {licenseText && (
         <AppText variant="caption" color="secondaryText">
-          {licenseText}
+          {reflowText(licenseText)}
         </AppText>
       )}
       <Button variant="outline" label={t('common.done')} onPress={onClose} />

@@ -1,6 +1,5 @@
 import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
-import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -13,6 +12,7 @@ import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {spacing} from '../../styles/metrics';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
+import type {IconDefinition} from '../Icon';
 import {IconButton} from '../IconButton';
 import {QueryContent} from '../QueryContent';
 import {Screen, type ScreenProps} from '../Screen';
@@ -26,6 +26,8 @@ interface ImageBrowserProps extends Omit<
   ScreenProps,
   'layout' | 'trailing' | 'children'
 > {
+  /** The icon of the header button that adds a picture. */
+  addIcon: IconDefinition;
   /** A control beside the search field. */
   searchAction?: ReactNode;
   /** When given, the tiles are checkboxes, numbered in this order. */
@@ -37,6 +39,7 @@ interface ImageBrowserProps extends Omit<
 
 /** The screen that the Library and the image picker share: search, filters, grid and adding. */
 export function ImageBrowser({
+  addIcon,
   searchAction,
   selectedIds,
   maxImportCount,
@@ -108,7 +111,7 @@ export function ImageBrowser({
       trailing={
         <IconButton
           variant="header"
-          icon={faPlus}
+          icon={addIcon}
           label={t('library.add.title')}
           onPress={() => setAddView('menu')}
         />

@@ -14,7 +14,7 @@ import {ImageTagsCard} from './ImageTagsCard';
 import {DeleteImageButton, EditImageButtons} from './OwnImageActions';
 
 /** The picture's share of the window's height. */
-const PICTURE_HEIGHT_RATIOS = {portrait: 0.3, landscape: 0.45};
+const PICTURE_HEIGHT_RATIOS = {portrait: 0.27, landscape: 0.45};
 
 export function ImageDetail({image, asset, usageCount}: ImageDetailData) {
   const styles = useStyles(createStyles);

@@ -1,3 +1,4 @@
+import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -36,6 +37,7 @@ function SinglePicker({title, onPick, onClose}: ImagePickerProps) {
       title={title ?? t('library.picker.titleSingle')}
       leading="close"
       onLeadingPress={onClose}
+      addIcon={faCamera}
       maxImportCount={1}
       onPressImage={image => onPick([image])}
       onAdded={onPick}
@@ -73,6 +75,7 @@ function MultiplePicker({title, maxCount, onPick, onClose}: ImagePickerProps) {
       title={title ?? t('library.picker.titleMultiple')}
       leading="close"
       onLeadingPress={onClose}
+      addIcon={faCamera}
       selectedIds={selectedIds}
       maxImportCount={maxCount}
       onPressImage={toggleImage}

@@ -7,7 +7,6 @@ import {StyleSheet, View} from 'react-native';
 import {useStyles} from '../../context/ThemeContext';
 import {formatClipLength} from '../../domain/duration';
 import type {VideoEntry} from '../../domain/videos';
-import {useDurationFormatter} from '../../hooks/useDurationFormatter';
 import {radii, spacing, touchSizes} from '../../styles/metrics';
 import {areaColors} from '../../styles/palettes';
 import {createCardSurface} from '../../styles/surfaces';
@@ -21,16 +20,14 @@ export function VideoCard({video}: {video: VideoEntry}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const formatDuration = useDurationFormatter();
   const {id, title, isBundled, poster} = video;
-  const durationSec = Math.max(1, Math.round(video.durationSec));
-  const typeName = t(isBundled ? 'videos.animation' : 'videos.ownVideo');
+  const length = formatClipLength(Math.max(1, Math.round(video.durationSec)));
+  const details = isBundled ? t('videos.animationDetails', {length}) : length;
 
   return (
     <View style={styles.card}>
       <Touchable
-        aria-label={t('videos.play', {title})}
-        accessibilityHint={`${typeName}, ${formatDuration(durationSec)}`}
+        aria-label={t('videos.play', {title, details})}
         onPress={() => navigation.navigate('VideoPlayer', {videoId: id})}
         style={styles.button}>
         <View style={styles.poster}>
@@ -41,15 +38,8 @@ export function VideoCard({video}: {video: VideoEntry}) {
             contentFit="cover"
             style={StyleSheet.absoluteFill}
           />
-          <View style={styles.length}>
-            <Icon icon={faPlay} size={10} color="onFill" />
-            <AppText
-              variant="caption"
-              weight="semibold"
-              color="onFill"
-              maxFontSizeMultiplier={1.4}>
-              {formatClipLength(durationSec)}
-            </AppText>
+          <View style={styles.playBadge}>
+            <Icon icon={faPlay} size={13} color="onFill" />
           </View>
         </View>
         <View style={[styles.details, !isBundled && styles.detailsBesideMenu]}>
@@ -57,7 +47,7 @@ export function VideoCard({video}: {video: VideoEntry}) {
             {title}
           </AppText>
           <AppText variant="caption" color="secondaryText">
-            {typeName}
+            {details}
           </AppText>
         </View>
       </Touchable>
@@ -75,15 +65,14 @@ const createStyles = (theme: Theme) =>
     card: {...createCardSurface(theme), flex: 1, overflow: 'hidden'},
     button: {flexGrow: 1},
     poster: {aspectRatio: 4 / 3, backgroundColor: areaColors.videos.surface},
-    length: {
+    playBadge: {
       position: 'absolute',
-      left: spacing.sm,
+      right: spacing.sm,
       bottom: spacing.sm,
-      flexDirection: 'row',
+      width: 32,
+      height: 32,
       alignItems: 'center',
-      gap: 6,
-      paddingHorizontal: spacing.sm,
-      paddingVertical: 3,
+      justifyContent: 'center',
       borderRadius: radii.round,
       backgroundColor: theme.colors.fill,
     },
@@ -94,5 +83,5 @@ const createStyles = (theme: Theme) =>
       borderTopColor: theme.colors.divider,
     },
     detailsBesideMenu: {paddingRight: touchSizes.standard - spacing.sm},
-    menu: {position: 'absolute', right: 0, bottom: spacing.xs},
+    menu: {position: 'absolute', right: -spacing.xs, bottom: spacing.xs},
   });

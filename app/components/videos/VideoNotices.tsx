@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
-import {MAX_VIDEO_MINUTES} from '../../domain/videos';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {spacing} from '../../styles/metrics';
 import {AppText} from '../AppText';
@@ -23,7 +22,7 @@ export function FirstVideoCard({onAdd}: {onAdd: () => void}) {
         <View style={styles.text}>
           <AppText weight="semibold">{t('videos.emptyTitle')}</AppText>
           <AppText variant="label" color="secondaryText">
-            {t('videos.emptyMessage', {minutes: MAX_VIDEO_MINUTES})}
+            {t('videos.emptyMessage')}
           </AppText>
         </View>
       </Row>

@@ -1,3 +1,4 @@
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
@@ -14,6 +15,7 @@ export function LibraryScreen() {
     <ImageBrowser
       title={t('library.title')}
       hasTabBar
+      addIcon={faPlus}
       searchAction={<LibraryOptionsButton />}
       onPressImage={({id}) => navigation.navigate('ImageDetail', {imageId: id})}
       onAdded={images =>

@@ -13,7 +13,7 @@ export interface ChosenFile {
 export async function chooseFiles(
   page: Page,
   name: string,
-  files: ChosenFile[] | string[],
+  files: ChosenFile[],
 ) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', {name}).click();

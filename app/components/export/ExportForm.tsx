@@ -8,6 +8,7 @@ import {countSheets, LAYOUTS_BY_KIND} from '../../domain/print/layouts';
 import {getRegionPaper, type Paper} from '../../domain/print/paper';
 import type {Item} from '../../domain/records';
 import {useExportPdf} from '../../hooks/useExportPdf';
+import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {DiskFullError} from '../../services/files/DiskFullError';
 import {spacing} from '../../styles/metrics';
 import {AppText} from '../AppText';
@@ -29,8 +30,8 @@ const COMPACT_PREVIEW_RATIO = 0.33;
 export function ExportForm({item}: {item: Item}) {
   const {t} = useTranslation();
   const {locale} = useServices();
-  const {width, height} = useWindowDimensions();
-  const isLandscape = width > height;
+  const {height} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const layouts = LAYOUTS_BY_KIND[item.kind];
   const hasOptions = layouts.length > 1;
   const [layout, setLayout] = useState(layouts[0]);

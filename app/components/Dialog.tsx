@@ -25,6 +25,8 @@ interface DialogProps {
   onClose: () => void;
   /** Set it where a stray tap beside the dialog would lose input or cancel work. */
   ignoresScrimPress?: boolean;
+  /** The main buttons, which stay in view while the body scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -33,6 +35,7 @@ export function Dialog({
   title,
   onClose,
   ignoresScrimPress = false,
+  footer,
   children,
 }: DialogProps) {
   const {t} = useTranslation();
@@ -79,6 +82,7 @@ export function Dialog({
                 contentContainerStyle={styles.body}>
                 {children}
               </ScrollView>
+              {footer && <View style={styles.footer}>{footer}</View>}
             </View>
           </SafeAreaView>
         </KeyboardAvoidingView>
@@ -121,4 +125,11 @@ const createStyles = ({colors}: Theme) =>
       marginVertical: spacing.xs,
     },
     body: {padding: spacing.xl, gap: spacing.lg},
+    footer: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.xl,
+      paddingVertical: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.divider,
+    },
   });

@@ -1,7 +1,7 @@
 import {faArrowLeft} from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
@@ -35,6 +35,7 @@ export function Header({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const [trailingWidth, setTrailingWidth] = useState(0);
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
@@ -60,7 +61,19 @@ export function Header({
           style={styles.title}>
           {title}
         </AppText>
-        <View style={[styles.side, styles.trailing]}>{trailing}</View>
+        {/* The sides share the free width equally, so the title is centered where it fits. */}
+        <View
+          style={[
+            styles.side,
+            styles.trailing,
+            trailingWidth > touchSizes.standard && {minWidth: trailingWidth},
+          ]}>
+          <View
+            onLayout={event => setTrailingWidth(event.nativeEvent.layout.width)}
+            style={styles.actions}>
+            {trailing}
+          </View>
+        </View>
       </View>
     </SafeAreaView>
   );
@@ -103,11 +116,12 @@ const createStyles = ({colors}: Theme) =>
     },
     side: {
       flexGrow: 1,
-      minWidth: 64,
-      flexDirection: 'row',
-      alignItems: 'center',
+      flexBasis: 0,
+      minWidth: touchSizes.standard,
+      height: touchSizes.standard,
     },
-    trailing: {justifyContent: 'flex-end'},
+    trailing: {flexDirection: 'row', justifyContent: 'flex-end'},
+    actions: {flexDirection: 'row', alignItems: 'center'},
     title: {flexShrink: 1},
     button: {
       minHeight: touchSizes.header,

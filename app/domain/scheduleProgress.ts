@@ -44,8 +44,8 @@ export function summarizeProgress(
 
 /**
  * The indexes of the steps that First/Then shows: the current step and the next
- * open one. The last open step shows beside the done step before it, so that a
- * pair stays on screen until both are checked.
+ * open one. With fewer than two open, the last done or crossed-out steps
+ * complete the pair, so that it stays on screen until both are checked.
  */
 export function findFirstThenIndexes(
   entries: Entry[],
@@ -55,10 +55,12 @@ export function findFirstThenIndexes(
     entries.flatMap((entry, index) =>
       getStepStatus(progress[entry.id]) === status ? [index] : [],
     );
-  const openIndexes = findIndexes('open').slice(0, 2);
-  const doneIndexes = findIndexes('done').filter(
-    index => index < (openIndexes.at(0) ?? Infinity),
-  );
 
-  return [...doneIndexes, ...openIndexes].slice(-2);
+  return [
+    ...findIndexes('skipped'),
+    ...findIndexes('done'),
+    ...findIndexes('open').slice(0, 2),
+  ]
+    .slice(-2)
+    .sort((a, b) => a - b);
 }

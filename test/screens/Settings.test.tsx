@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {timerSoundSources} from '../../app/constants/timerSounds';
 import {palettes} from '../../app/styles/palettes';
 import {pressControl, relaunchApp, renderApp} from '../support/renderApp';
 
@@ -37,4 +38,27 @@ test('the large text size enlarges body text', async () => {
   await pressControl('Large', 'radio');
 
   expect(screen.getByText('High contrast')).toHaveStyle({fontSize: 19});
+});
+
+test('choosing a timer sound plays it', async () => {
+  const services = await renderApp();
+  await openSettings();
+  await pressControl('Timer sound');
+
+  await pressControl('Marimba', 'radio');
+
+  expect(services.audioPlayer.playedSources).toEqual([
+    timerSoundSources.marimba,
+  ]);
+});
+
+test('the speech sample uses the chosen voice', async () => {
+  const services = await renderApp();
+  await openSettings();
+  await pressControl('Voice');
+  await pressControl('Daniel', 'radio');
+
+  await pressControl('Hear a sample');
+
+  expect(services.speech.utterances).toMatchObject([{voiceId: 'voice-daniel'}]);
 });

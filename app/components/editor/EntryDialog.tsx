@@ -67,7 +67,8 @@ export function EntryDialog({
     <Dialog
       title={t(`items.${kind}.entryName`, {number: index + 1})}
       onClose={closeDialog}
-      ignoresScrimPress>
+      ignoresScrimPress
+      footer={<Button label={t('common.done')} onPress={submitForm} />}>
       <FormTextField
         control={control}
         name="text"
@@ -83,7 +84,6 @@ export function EntryDialog({
         <PictureSuggestion text={text} onAccept={setImageId} />
       )}
       <PictureField imageId={imageId} onChange={setImageId} />
-      <Button label={t('common.done')} onPress={submitForm} />
     </Dialog>
   );
 }

@@ -96,7 +96,17 @@ export function StepListDialog({
     <Dialog
       title={t('editor.typeList')}
       onClose={closeDialog}
-      ignoresScrimPress>
+      ignoresScrimPress
+      footer={
+        <Button
+          label={
+            entries.length > 0
+              ? t(`items.${kind}.addEntries`, {count: entries.length})
+              : t('common.add')
+          }
+          onPress={handleSubmit(() => onAdd(entries))}
+        />
+      }>
       <FormTextField
         control={control}
         name="list"
@@ -105,14 +115,6 @@ export function StepListDialog({
         multiline
         autoFocus
         style={styles.input}
-      />
-      <Button
-        label={
-          entries.length > 0
-            ? t(`items.${kind}.addEntries`, {count: entries.length})
-            : t('common.add')
-        }
-        onPress={handleSubmit(() => onAdd(entries))}
       />
       {entries.length > 0 && (
         <View style={styles.preview}>

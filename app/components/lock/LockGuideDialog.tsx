@@ -26,7 +26,7 @@ export function LockGuideDialog({onClose, children}: LockGuideDialogProps) {
   const {t} = useTranslation();
 
   return (
-    <Dialog title={t('lock.title')} onClose={onClose}>
+    <Dialog title={t('lock.title')} onClose={onClose} footer={children}>
       {topics.map(({name, icon}) => (
         <View key={name} style={styles.topic}>
           <Icon icon={icon} size={22} />
@@ -38,7 +38,6 @@ export function LockGuideDialog({onClose, children}: LockGuideDialogProps) {
           </View>
         </View>
       ))}
-      {children}
     </Dialog>
   );
 }

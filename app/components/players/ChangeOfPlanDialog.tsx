@@ -26,7 +26,10 @@ export function ChangeOfPlanDialog({
   const {t} = useTranslation();
 
   return (
-    <Dialog title={t('players.changeOfPlan')} onClose={onClose}>
+    <Dialog
+      title={t('players.changeOfPlan')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}>
       <AppText variant="label" color="secondaryText">
         {t('players.changeOfPlanHint')}
       </AppText>
@@ -41,7 +44,6 @@ export function ChangeOfPlanDialog({
           />
         ))}
       </View>
-      <Button label={t('common.done')} onPress={onClose} />
     </Dialog>
   );
 }

@@ -1,9 +1,12 @@
 import sharp from 'sharp';
-import {illustrations} from '../../tools/illustrations';
+import {illustrations as topicIllustrations} from '../../tools/illustrations';
 import {
   ILLUSTRATION_SIZE,
   type Illustration,
 } from '../../tools/illustrations/illustration';
+import {storyScenes} from '../../tools/storyScenes';
+
+const illustrations = [...topicIllustrations, ...storyScenes];
 
 const RASTERIZE_TIMEOUT_MS = 120_000;
 

@@ -2,7 +2,7 @@
 import {MIA, SAM} from '../../rig/cast';
 import {changeOutfit} from '../../rig/character';
 import {drawCloseUpHand} from '../../rig/closeUp';
-import {COLORS, darkenColor, lightenColor} from '../../rig/colors';
+import {COLORS, lightenColor} from '../../rig/colors';
 import {FACES} from '../../rig/face';
 import {drawFigure} from '../../rig/figure';
 import {
@@ -11,6 +11,7 @@ import {
   mirrorArms,
   mirrorLegs,
 } from '../../rig/postures';
+import {drawBeanbag, drawPauseSign} from '../../rig/props/rooms';
 import {drawTeddy} from '../../rig/props/toys';
 import {
   createRectPath,
@@ -92,11 +93,7 @@ export const calmingIllustrations: Illustration[] = [
     renderSvg: () =>
       renderCutout(
         {x: 8, y: -105, size: 427},
-        drawPath(
-          'M-40 -186C50 -206 110 -150 128 -70C196 -20 190 78 100 86H-100C-190 78 -190 -10 -132 -64C-124 -130 -96 -174 -40 -186Z',
-          COLORS.teal,
-          strokePath('M-116 10Q0 70 116 10', darkenColor(COLORS.teal, 0.22), 5),
-        ),
+        drawBeanbag({}),
         drawFigure(changeOutfit(SAM, {footwear: 'socks'}), {
           ...mirrorLegs({knee: [36, 26], target: [44, 74]}),
           face: FACES.calm,
@@ -104,8 +101,7 @@ export const calmingIllustrations: Illustration[] = [
           ...mirrorArms({target: [32, -42], elbow: [76, -46]}),
           inHands: drawTeddy({y: -52, scale: 0.85}),
         }),
-        drawCircle(146, -232, 42, COLORS.blue),
-        strokePath('M133 -248v32M159 -248v32', COLORS.white, 13),
+        drawPauseSign({x: 146, y: -232}),
       ),
   },
   {

@@ -3,6 +3,11 @@ import {changeOutfit} from '../../rig/character';
 import {COLORS} from '../../rig/colors';
 import {FACES} from '../../rig/face';
 import {drawFigure} from '../../rig/figure';
+import {
+  drawMedicalCross,
+  drawStethoscope,
+  drawTooth,
+} from '../../rig/props/medical';
 import {drawSpoon} from '../../rig/props/tableware';
 import {
   createRectPath,
@@ -11,48 +16,13 @@ import {
   drawPath,
   drawRect,
   drawTube,
-  fillCircle,
   fillEllipse,
   fillRect,
   placeGroup,
   strokePath,
-  type Markup,
-  type Placement,
 } from '../../rig/svg';
 import {BACKDROPS, renderVignette, WAIST_UP_FRAME} from '../framing';
 import type {Illustration} from '../illustration';
-
-function drawStethoscope(): Markup {
-  return [
-    strokePath(
-      'M-22 -176C-40 -150 -38 -112 -26 -100M22 -176C36 -156 34 -136 30 -122',
-      COLORS.charcoal,
-      6,
-    ),
-    strokePath('M-40 -76C-44 -108 -10 -108 -12 -76', COLORS.gray, 5),
-    drawCircle(30, -110, 14, COLORS.steel),
-    fillCircle(30, -110, 6, COLORS.gray),
-  ];
-}
-
-/** A green cross: the red one is a protected emblem. */
-function drawMedicalCross(placement: Placement): string {
-  return placeGroup(
-    placement,
-    drawCircle(0, 0, 34, COLORS.green),
-    strokePath('M-20 0H20M0 -20V20', COLORS.white, 13, 'butt'),
-  );
-}
-
-function drawTooth(placement: Placement): string {
-  return placeGroup(
-    placement,
-    drawPath(
-      'M0 -28C20 -42 44 -28 36 0C30 20 28 42 17 42C8 42 10 16 0 16S-8 42 -17 42C-28 42 -30 20 -36 0C-44 -28 -20 -42 0 -28Z',
-      COLORS.porcelain,
-    ),
-  );
-}
 
 export const healthVisitIllustrations: Illustration[] = [
   {

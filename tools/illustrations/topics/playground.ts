@@ -5,7 +5,7 @@ import {FACES} from '../../rig/face';
 import {drawFigure} from '../../rig/figure';
 import {mirrorArms, mirrorLegs} from '../../rig/postures';
 import {drawGrass, drawSun, GRASS_COLOR} from '../../rig/props/nature';
-import {drawBall} from '../../rig/props/toys';
+import {drawBall, drawSlide} from '../../rig/props/toys';
 import {
   drawEllipse,
   drawFlatPath,
@@ -17,21 +17,9 @@ import {
   fillPath,
   placeGroup,
   strokePath,
-  type Placement,
 } from '../../rig/svg';
 import {renderCutout} from '../framing';
 import type {Illustration} from '../illustration';
-
-/** A slide that descends to the right, about the ground below its platform. */
-function drawSlide(placement: Placement): string {
-  return placeGroup(
-    placement,
-    drawTube('M-62 -36H-6M-56 -82H-6M-50 -128H-6', COLORS.yellow, 9),
-    drawTube('M-68 0L-44 -206Q-40 -232 -22 -232T-4 -206V0', COLORS.blue, 11),
-    drawTube('M206 -20V0', COLORS.blue, 11),
-    drawTube('M-42 -170H10C70 -170 120 -24 196 -24H236', COLORS.red, 24),
-  );
-}
 
 export const playgroundIllustrations: Illustration[] = [
   {

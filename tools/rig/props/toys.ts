@@ -162,3 +162,14 @@ export function drawScissors(placement: Placement): string {
     fillCircle(0, 0, 4, COLORS.charcoal),
   );
 }
+
+/** A slide that descends to the right, about the ground below its platform. */
+export function drawSlide(placement: Placement): string {
+  return placeGroup(
+    placement,
+    drawTube('M-62 -36H-6M-56 -82H-6M-50 -128H-6', COLORS.yellow, 9),
+    drawTube('M-68 0L-44 -206Q-40 -232 -22 -232T-4 -206V0', COLORS.blue, 11),
+    drawTube('M206 -20V0', COLORS.blue, 11),
+    drawTube('M-42 -170H10C70 -170 120 -24 196 -24H236', COLORS.red, 24),
+  );
+}

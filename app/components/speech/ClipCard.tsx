@@ -13,6 +13,7 @@ import {
 } from '../../domain/speech/voiceMatch';
 import {useClipRecorder} from '../../hooks/speech/useClipRecorder';
 import type {Speaker, VoiceClip} from '../../hooks/speech/useVoiceClip';
+import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {useTapGuard} from '../../hooks/useTapGuard';
 import {radii, spacing} from '../../styles/metrics';
 import {AppText} from '../AppText';
@@ -65,6 +66,7 @@ export function ClipCard({
 }: ClipCardProps) {
   const {t} = useTranslation();
   const {colors, isDark} = useTheme();
+  const isLandscape = useIsLandscape();
   const acceptTap = useTapGuard();
   const recorder = useClipRecorder(onStored);
   const {isRecording, isStoring, notice} = recorder;
@@ -129,49 +131,54 @@ export function ClipCard({
 
   return (
     <Card style={styles.card}>
-      <Row style={styles.header}>
-        <View style={styles.title}>
-          <AppText role="heading" variant="subtitle">
-            {t(`speech.voiceMatch.${speaker}.name`)}
-          </AppText>
-          <AppText variant="label" color="secondaryText">
-            {isRecording
-              ? t('speech.voiceMatch.elapsed', {
-                  value: Math.floor(recorder.elapsedMs / 1000),
-                  limit: MAX_VOICE_CLIP_MS / 1000,
-                })
-              : clip &&
-                t('speech.voiceMatch.seconds', {
-                  value: formatSeconds(clip.shape.durationMs),
-                })}
-          </AppText>
-        </View>
-        <IconButton
-          variant={isRecording ? 'danger' : clip ? 'tinted' : 'filled'}
-          icon={isRecording ? faStop : faMicrophone}
-          label={t(
-            isRecording
-              ? 'speech.voiceMatch.stopRecording'
-              : `speech.voiceMatch.${speaker}.record`,
-          )}
-          disabled={disabled || isStoring}
-          onPress={toggleRecording}
-        />
-        {clip && (
+      {/* In landscape the buttons move to the side, so that both waveforms fit the screen. */}
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        <Row style={[styles.header, isLandscape && styles.landscapeHeader]}>
+          <View style={styles.title}>
+            <AppText role="heading" variant="subtitle">
+              {t(`speech.voiceMatch.${speaker}.name`)}
+            </AppText>
+            <AppText variant="label" color="secondaryText">
+              {isRecording
+                ? t('speech.voiceMatch.elapsed', {
+                    value: Math.floor(recorder.elapsedMs / 1000),
+                    limit: MAX_VOICE_CLIP_MS / 1000,
+                  })
+                : clip &&
+                  t('speech.voiceMatch.seconds', {
+                    value: formatSeconds(clip.shape.durationMs),
+                  })}
+            </AppText>
+          </View>
           <IconButton
-            variant="filled"
-            icon={isPlaying ? faStop : faPlay}
+            variant={isRecording ? 'danger' : clip ? 'tinted' : 'filled'}
+            icon={isRecording ? faStop : faMicrophone}
             label={t(
-              isPlaying
-                ? 'recorder.stopPlaying'
-                : `speech.voiceMatch.${speaker}.play`,
+              isRecording
+                ? 'speech.voiceMatch.stopRecording'
+                : `speech.voiceMatch.${speaker}.record`,
             )}
-            disabled={disabled || isBusy}
-            onPress={() => (isPlaying ? onStopPlayback() : onPlay(clip))}
+            disabled={disabled || isStoring}
+            onPress={toggleRecording}
           />
-        )}
-      </Row>
-      <View style={styles.content}>{renderContent()}</View>
+          {clip && (
+            <IconButton
+              variant="filled"
+              icon={isPlaying ? faStop : faPlay}
+              label={t(
+                isPlaying
+                  ? 'recorder.stopPlaying'
+                  : `speech.voiceMatch.${speaker}.play`,
+              )}
+              disabled={disabled || isBusy}
+              onPress={() => (isPlaying ? onStopPlayback() : onPlay(clip))}
+            />
+          )}
+        </Row>
+        <View style={[styles.content, isLandscape && styles.landscapeContent]}>
+          {renderContent()}
+        </View>
+      </View>
       {!isRecording && (
         <FieldError
           message={notice ? t(noticeKeys[notice]) : validationError}
@@ -183,7 +190,10 @@ export function ClipCard({
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, gap: spacing.sm, paddingVertical: spacing.md},
+  body: {flexGrow: 1, gap: spacing.sm},
+  landscapeBody: {flexDirection: 'row', gap: spacing.lg},
   header: {gap: spacing.sm},
+  landscapeHeader: {width: '32%'},
   title: {
     flex: 1,
     flexDirection: 'row',
@@ -192,6 +202,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   content: {flexGrow: 1, minHeight: 80, justifyContent: 'center'},
+  landscapeContent: {flex: 1},
   prompt: {
     flexGrow: 1,
     justifyContent: 'center',

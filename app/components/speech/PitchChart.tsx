@@ -2,10 +2,11 @@ import {faPause} from '@fortawesome/free-solid-svg-icons/faPause';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {getCurrentPitchHz} from '../../domain/speech/chartTiles';
 import {useChartTiles} from '../../hooks/speech/useChartTiles';
+import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {spacing, touchSizes} from '../../styles/metrics';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
@@ -17,8 +18,7 @@ export function PitchChart({
 }: {
   onMicrophoneError: () => void;
 }) {
-  const {width, height} = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const [isPaused, setIsPaused] = useState(false);
   const tiles = useChartTiles(!isPaused, onMicrophoneError);
 

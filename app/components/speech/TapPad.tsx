@@ -1,5 +1,6 @@
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {faHandPointer} from '@fortawesome/free-solid-svg-icons/faHandPointer';
+import type {TFunction} from 'i18next';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type GestureResponderEvent} from 'react-native';
@@ -15,10 +16,33 @@ import {Icon} from '../Icon';
 import {Row} from '../Row';
 import {Touchable} from '../Touchable';
 
-const MAX_FONT_SCALE = 1.3;
+const textProps = {align: 'center', maxFontSizeMultiplier: 1.3} as const;
 
 function formatSignedNumber(value: number): string {
   return value > 0 ? `+${value}` : String(value).replace('-', '−');
+}
+
+function describeReading(
+  t: TFunction,
+  reading: TempoReading | null,
+  tapCount: number,
+) {
+  if (!reading) {
+    return {
+      title: t(
+        tapCount > 0 ? 'speech.tempo.keepTapping' : 'speech.tempo.padPrompt',
+      ),
+      pace: null,
+      detail: t('speech.tempo.padHint'),
+    };
+  }
+  return {
+    title: t('speech.tempo.bpm', {value: reading.bpm}),
+    pace: t(`speech.tempo.paces.${reading.pace}`),
+    detail: t('speech.tempo.deviation', {
+      value: formatSignedNumber(reading.deviationBpm),
+    }),
+  };
 }
 
 /** The pad, which shows the tempo that is tapped on it. */
@@ -44,79 +68,33 @@ export function TapPad({targetBpm}: {targetBpm: number}) {
     hasTouchedDown.current = false;
   };
 
+  const isOnBeat = reading?.pace === 'onBeat';
+  const {title, pace, detail} = describeReading(t, reading, tapTimesMs.length);
+
   return (
     <Touchable
-      aria-label={t('speech.tempo.pad')}
-      accessibilityHint={
-        reading
-          ? `${t('speech.tempo.bpm', {value: reading.bpm})}, ${t(`speech.tempo.paces.${reading.pace}`)}`
-          : t('speech.tempo.padHint')
-      }
+      aria-label={[t('speech.tempo.pad'), title, pace, detail]
+        .filter(Boolean)
+        .join(', ')}
       onPressIn={handleTouchDown}
       onPress={handlePress}
-      style={[styles.pad, reading?.pace === 'onBeat' && styles.onBeatPad]}>
-      {reading ? (
-        <ReadingText reading={reading} />
-      ) : (
-        <>
-          <Icon icon={faHandPointer} size={30} />
-          <AppText
-            variant="title"
-            align="center"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t(
-              tapTimesMs.length > 0
-                ? 'speech.tempo.keepTapping'
-                : 'speech.tempo.padPrompt',
-            )}
+      style={[styles.pad, isOnBeat && styles.onBeatPad]}>
+      {!reading && <Icon icon={faHandPointer} size={30} />}
+      <AppText {...textProps} variant={reading ? 'heading' : 'title'}>
+        {title}
+      </AppText>
+      {pace !== null && (
+        <Row style={styles.pace}>
+          {isOnBeat && <Icon icon={faCircleCheck} color="success" />}
+          <AppText {...textProps} weight="semibold" style={styles.paceText}>
+            {pace}
           </AppText>
-          <AppText
-            variant="label"
-            color="secondaryText"
-            align="center"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t('speech.tempo.padHint')}
-          </AppText>
-        </>
+        </Row>
       )}
+      <AppText {...textProps} variant="label" color="secondaryText">
+        {detail}
+      </AppText>
     </Touchable>
-  );
-}
-
-function ReadingText({
-  reading: {bpm, deviationBpm, pace},
-}: {
-  reading: TempoReading;
-}) {
-  const {t} = useTranslation();
-  const styles = useStyles(createStyles);
-
-  return (
-    <>
-      <AppText
-        variant="heading"
-        align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {t('speech.tempo.bpm', {value: bpm})}
-      </AppText>
-      <Row style={styles.pace}>
-        {pace === 'onBeat' && <Icon icon={faCircleCheck} color="success" />}
-        <AppText
-          weight="semibold"
-          align="center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.paceText}>
-          {t(`speech.tempo.paces.${pace}`)}
-        </AppText>
-      </Row>
-      <AppText
-        variant="label"
-        color="secondaryText"
-        align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {t('speech.tempo.deviation', {value: formatSignedNumber(deviationBpm)})}
-      </AppText>
-    </>
   );
 }
 

@@ -32,8 +32,7 @@ export function ToolCard({
 
   return (
     <Touchable
-      aria-label={title}
-      accessibilityHint={purpose}
+      aria-label={`${title}, ${purpose}`}
       onPress={onPress}
       style={styles.card}>
       <View style={[styles.strip, {backgroundColor: strip}]} />

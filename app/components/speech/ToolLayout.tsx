@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
+import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {spacing} from '../../styles/metrics';
 import {columnStyles} from '../Screen';
 
@@ -21,8 +22,7 @@ export function ToolLayout({
   minDisplayHeight,
   children,
 }: ToolLayoutProps) {
-  const {width, height} = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
 
   return (
     <ScrollView
@@ -35,7 +35,7 @@ export function ToolLayout({
         style={
           isLandscape
             ? styles.sideDisplay
-            : [styles.topDisplay, {flexBasis: minDisplayHeight}]
+            : [styles.topDisplay, {height: minDisplayHeight}]
         }>
         {display}
       </View>
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  topDisplay: {flexGrow: 1, gap: spacing.md},
+  topDisplay: {flexGrow: 1, flexShrink: 0, gap: spacing.md},
   sideDisplay: {
     flex: 1.2,
     flexDirection: 'row',

@@ -104,9 +104,11 @@ export function VoiceComparison({savedPair}: {savedPair?: VoiceMatchPair}) {
             label={t('speech.voiceMatch.highlight')}
             description={
               differences
-                ? t('speech.voiceMatch.differenceCount', {
-                    count: differences.length,
-                  })
+                ? t(
+                    differences.length > 0
+                      ? 'speech.voiceMatch.someDifferences'
+                      : 'speech.voiceMatch.noDifferences',
+                  )
                 : undefined
             }
             value={isHighlighting}

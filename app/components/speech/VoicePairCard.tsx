@@ -60,7 +60,6 @@ export function VoicePairCard({pair}: {pair: VoiceMatchPair}) {
     <Card style={styles.card}>
       <ListRow
         label={phrase}
-        aria-label={t('speech.pairs.open', {phrase})}
         description={details}
         leading={<Thumbnail imageId="parrot" size={48} />}
         trailing={null}

@@ -131,6 +131,6 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     borderRadius: 4,
-    borderBottomWidth: 3,
+    borderWidth: 1,
   },
 });

@@ -16,8 +16,8 @@ export const zoneLooks = {
 
 const LISTENING_LOOK = {imageId: 'ear', color: 'secondaryText'} as const;
 
-/** In a shorter window the middle card has no room for its label under its picture. */
-const MIN_STACKED_WINDOW_HEIGHT = 600;
+/** From this shorter window edge, as on a tablet, the labels are larger. */
+const LARGE_WINDOW_EDGE = 600;
 
 interface ZoneCardProps {
   zone: VolumeZone;
@@ -28,18 +28,18 @@ interface ZoneCardProps {
 export function ZoneCard({zone, currentZone}: ZoneCardProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const windowHeight = useWindowDimensions().height;
+  const {width, height} = useWindowDimensions();
   const isMiddle = zone === 'justRight';
-  const isStacked = isMiddle && windowHeight >= MIN_STACKED_WINDOW_HEIGHT;
+  const standardVariant = isMiddle ? 'title' : 'subtitle';
   const isListening = isMiddle && currentZone === null;
   const isCurrent = zone === currentZone;
   const isEmphasized = isCurrent || isListening;
   const {imageId, color} = isListening ? LISTENING_LOOK : zoneLooks[zone];
 
   const pictureStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isEmphasized ? 1 : 0.5, {duration: TRANSITION_MS}),
+    opacity: withTiming(isEmphasized ? 1 : 0.6, {duration: TRANSITION_MS}),
     transform: [
-      {scale: withTiming(isCurrent ? 1 : 0.7, {duration: TRANSITION_MS})},
+      {scale: withTiming(isEmphasized ? 1 : 0.75, {duration: TRANSITION_MS})},
     ],
   }));
 
@@ -48,7 +48,7 @@ export function ZoneCard({zone, currentZone}: ZoneCardProps) {
       <View
         style={[
           styles.card,
-          isStacked && styles.stackedCard,
+          isMiddle && styles.stackedCard,
           {
             backgroundColor: `${colors[color]}1a`,
             borderColor: isCurrent ? colors[color] : 'transparent',
@@ -56,7 +56,7 @@ export function ZoneCard({zone, currentZone}: ZoneCardProps) {
         ]}>
         <Animated.View
           style={[
-            isStacked ? styles.topPicture : styles.sidePicture,
+            isMiddle ? styles.topPicture : styles.sidePicture,
             pictureStyle,
           ]}>
           <Picture imageId={imageId} style={styles.picture} />
@@ -64,7 +64,11 @@ export function ZoneCard({zone, currentZone}: ZoneCardProps) {
         <AppText
           role={isEmphasized ? 'status' : undefined}
           aria-hidden={!isEmphasized}
-          variant={isStacked ? 'title' : 'subtitle'}
+          variant={
+            Math.min(width, height) >= LARGE_WINDOW_EDGE
+              ? 'heading'
+              : standardVariant
+          }
           weight={isCurrent ? 'bold' : 'medium'}
           color={isCurrent ? 'text' : 'secondaryText'}
           maxFontSizeMultiplier={1.3}
@@ -91,7 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.dialog,
     borderWidth: 4,
   },
-  stackedCard: {flexDirection: 'column', gap: spacing.xs, padding: spacing.md},
+  stackedCard: {flexDirection: 'column', gap: 0, padding: spacing.sm},
   topPicture: {flex: 1, alignSelf: 'stretch'},
   sidePicture: {width: '34%', alignSelf: 'stretch'},
   picture: {flex: 1},

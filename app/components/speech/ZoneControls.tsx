@@ -16,6 +16,7 @@ import {
   type VolumeThresholds,
 } from '../../domain/speech/volume';
 import {useActiveLearnerId, useLearners} from '../../hooks/useLearners';
+import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
 import {SectionCard} from '../SectionCard';
@@ -30,6 +31,7 @@ interface ZoneControlsProps {
   onCalibrate: () => void;
 }
 
+/** The thresholds. Locking hides the controls, which leaves the screen to the meter. */
 export function ZoneControls({
   thresholds,
   onPreview,
@@ -51,7 +53,6 @@ export function ZoneControls({
     minimum: MIN_THRESHOLD_DB,
     maximum: MAX_THRESHOLD_DB,
     step: 1,
-    disabled: isLocked,
     onChange: (nextDb: number) => onPreview(setThreshold(thresholds, nextDb)),
     onComplete: (nextDb: number) => onCommit(setThreshold(thresholds, nextDb)),
   });
@@ -71,32 +72,41 @@ export function ZoneControls({
           onPress={() => setIsLocked(!isLocked)}
         />
       }>
-      <View>
-        <SliderRow
-          label={t('speech.volume.highThreshold')}
-          lowerLimit={MIN_THRESHOLD_DB + MIN_THRESHOLD_GAP_DB}
-          {...getSliderProps(thresholds.highDb, setHighThreshold)}
-        />
-        <SliderRow
-          label={t('speech.volume.lowThreshold')}
-          upperLimit={MAX_THRESHOLD_DB - MIN_THRESHOLD_GAP_DB}
-          {...getSliderProps(thresholds.lowDb, setLowThreshold)}
-        />
-        <Button
-          variant="outline"
-          icon={faMicrophone}
-          label={t('speech.volume.calibration.title')}
-          disabled={isLocked}
-          onPress={onCalibrate}
-        />
-      </View>
-      <SwitchRow
-        label={t('speech.volume.steady')}
-        description={t('speech.volume.steadyDescription')}
-        value={preferences.steadyFeedback}
-        disabled={isLocked}
-        onChange={steadyFeedback => updatePreferences({steadyFeedback})}
-      />
+      {isLocked ? (
+        <AppText variant="label" color="secondaryText">
+          {t('speech.volume.range', {
+            low: -thresholds.lowDb,
+            high: -thresholds.highDb,
+          })}
+        </AppText>
+      ) : (
+        <>
+          <View>
+            <SliderRow
+              label={t('speech.volume.highThreshold')}
+              lowerLimit={MIN_THRESHOLD_DB + MIN_THRESHOLD_GAP_DB}
+              {...getSliderProps(thresholds.highDb, setHighThreshold)}
+            />
+            <SliderRow
+              label={t('speech.volume.lowThreshold')}
+              upperLimit={MAX_THRESHOLD_DB - MIN_THRESHOLD_GAP_DB}
+              {...getSliderProps(thresholds.lowDb, setLowThreshold)}
+            />
+            <Button
+              variant="outline"
+              icon={faMicrophone}
+              label={t('speech.volume.calibration.title')}
+              onPress={onCalibrate}
+            />
+          </View>
+          <SwitchRow
+            label={t('speech.volume.steady')}
+            description={t('speech.volume.steadyDescription')}
+            value={preferences.steadyFeedback}
+            onChange={steadyFeedback => updatePreferences({steadyFeedback})}
+          />
+        </>
+      )}
     </SectionCard>
   );
 }

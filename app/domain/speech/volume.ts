@@ -83,7 +83,12 @@ const HOLD_MS = 500;
 const ROOM_NOISE_BLOCK_MS = 2500;
 const ROOM_NOISE_MARGIN_DB = 6;
 /** A steady sound above this level is a held note, not the room. */
-const MAX_ROOM_NOISE_DB = -40;
+const MAX_ROOM_LEVEL_DB = -36;
+
+/** Returns the level from which a sound stands out from the room's noise. */
+function getMinSoundDb(roomNoiseDb: number): number {
+  return Math.min(roomNoiseDb + ROOM_NOISE_MARGIN_DB, MAX_ROOM_LEVEL_DB);
+}
 
 /** Classifies levels for "Steady feedback", which ignores the gaps between syllables. */
 export class SteadyZoneTracker {
@@ -91,25 +96,20 @@ export class SteadyZoneTracker {
   private readonly roomNoise = new RunningMinimum(
     ROOM_NOISE_BLOCK_MS / LEVEL_INTERVAL_MS,
   );
-  private roomNoiseDb = MAX_ROOM_NOISE_DB;
+  private minSoundDb = MAX_ROOM_LEVEL_DB;
 
   addLevel(levelDb: number): void {
     this.recentLevelsDb.push(levelDb);
     if (this.recentLevelsDb.length > HOLD_MS / LEVEL_INTERVAL_MS) {
       this.recentLevelsDb.shift();
     }
-    this.roomNoiseDb = Math.min(
-      this.roomNoise.addValue(levelDb),
-      MAX_ROOM_NOISE_DB,
-    );
+    this.minSoundDb = getMinSoundDb(this.roomNoise.addValue(levelDb));
   }
 
   /** Returns the zone of the highest recent level, or null while that is room noise. */
   getZone(thresholds: VolumeThresholds): VolumeZone | null {
     const heldDb = Math.max(...this.recentLevelsDb);
-    return heldDb < this.roomNoiseDb + ROOM_NOISE_MARGIN_DB
-      ? null
-      : getVolumeZone(heldDb, thresholds);
+    return heldDb < this.minSoundDb ? null : getVolumeZone(heldDb, thresholds);
   }
 }
 
@@ -126,14 +126,11 @@ export function calibrateThresholds(
   levelsDb: number[],
 ): VolumeThresholds | null {
   const peakDb = getQuantile(levelsDb, 0.95);
-  const roomNoiseDb = Math.min(getQuantile(levelsDb, 0.1), MAX_ROOM_NOISE_DB);
-  if (peakDb < Math.max(MIN_VOICE_DB, roomNoiseDb + ROOM_NOISE_MARGIN_DB)) {
+  const minSoundDb = getMinSoundDb(getQuantile(levelsDb, 0.1));
+  if (peakDb < Math.max(MIN_VOICE_DB, minSoundDb)) {
     return null;
   }
-  const minSpeechDb = Math.max(
-    peakDb - SPEECH_RANGE_DB,
-    roomNoiseDb + ROOM_NOISE_MARGIN_DB,
-  );
+  const minSpeechDb = Math.max(peakDb - SPEECH_RANGE_DB, minSoundDb);
   const medianDb = getQuantile(
     levelsDb.filter(levelDb => levelDb >= minSpeechDb),
     0.5,

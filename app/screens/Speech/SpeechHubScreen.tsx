@@ -1,7 +1,7 @@
 import {faBookmark} from '@fortawesome/free-solid-svg-icons/faBookmark';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
@@ -10,6 +10,7 @@ import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {ToolCard} from '../../components/speech/ToolCard';
 import {splitIntoChunks} from '../../domain/chunks';
+import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {spacing} from '../../styles/metrics';
 
 const TOOLS = [
@@ -32,11 +33,11 @@ const TOOLS = [
 export function SpeechHubScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {width, height} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
 
   return (
     <Screen title={t('speech.title')} hasTabBar>
-      {splitIntoChunks([...TOOLS], width > height ? 2 : 1).map(row => (
+      {splitIntoChunks([...TOOLS], isLandscape ? 2 : 1).map(row => (
         <View key={row[0].name} style={styles.row}>
           {row.map(({name, route, ...cardProps}) => (
             <ToolCard

@@ -13,6 +13,7 @@ import {drawFigure, drawPose} from '../../rig/figure';
 import {drawArmHand} from '../../rig/limbs';
 import {createPose, LEFT, RIGHT} from '../../rig/pose';
 import {drawTooth} from '../../rig/props/medical';
+import {drawToothbrush} from '../../rig/props/plumbing';
 import {drawPauseSign} from '../../rig/props/rooms';
 import {drawGlyph, drawSoundWaves, drawSparkle} from '../../rig/props/symbols';
 import {drawTeddy} from '../../rig/props/toys';
@@ -31,8 +32,8 @@ import {
   strokePath,
   type Placement,
 } from '../../rig/svg';
+import {renderDeparture, renderWaitingRoom} from '../appointments';
 import {CHILD_FRAME, renderRoom, type FigureOptions} from '../staging';
-import {renderWaitingRoom} from '../waitingRoom';
 
 const PARENT: Character = {
   ...DAD,
@@ -43,6 +44,10 @@ const PARENT: Character = {
 /** The dentist's gloves are the dentist's hands in another color. */
 const GLOVED_DENTIST: Character = {...DENTIST, skinColor: '#b9a6ee'};
 const TWO_PERSON_FRAME: Frame = {x: 0, y: -166, size: 450};
+const TOOTH_SIGN = [
+  fillRect(-46, -46, 92, 92, COLORS.teal, 6),
+  drawTooth({y: -4, scale: 0.9}),
+];
 const BIB = drawPath('M-32 -116Q0 -92 32 -116L36 -50H-36Z', COLORS.porcelain);
 const MASK = [
   strokePath('M30 24L64 8M30 52L58 32', COLORS.white, 3),
@@ -92,6 +97,28 @@ function drawMouthMirror(placement: Placement): string {
 
 export const dentistScenes: Illustration[] = [
   {
+    id: 'healthy-teeth',
+    name: 'Healthy smile',
+    tags: ['health'],
+    keywords: ['healthy teeth'],
+    renderSvg: () =>
+      renderVignette(
+        {x: 16, y: -160, size: 350},
+        BACKDROPS.blue,
+        drawFigure(ANA, {
+          face: {...FACES.happy, mouth: 'teeth'},
+          rightArm: {target: [112, -84], elbow: [70, -50], hand: 'grip'},
+          inHands: drawToothbrush(COLORS.green, {
+            x: 146,
+            y: -190,
+            angle: 106,
+            scale: 0.9,
+          }),
+        }),
+        drawSparkle(-38, -152, 0.8),
+      ),
+  },
+  {
     id: 'dentist-waiting-room',
     name: 'Dentist’s waiting room',
     tags: ['health', 'place'],
@@ -102,10 +129,7 @@ export const dentistScenes: Illustration[] = [
         child: ANA,
         parent: PARENT,
         pastime: drawTeddy({scale: 0.9}),
-        poster: [
-          fillRect(-46, -46, 92, 92, COLORS.teal, 6),
-          drawTooth({y: -4, scale: 0.9}),
-        ],
+        poster: TOOTH_SIGN,
       }),
   },
   {
@@ -209,13 +233,13 @@ export const dentistScenes: Illustration[] = [
         {x: 0, y: -166, size: 490},
         BACKDROPS.blue,
         drawPatient(
-          {x: -110, y: 24},
+          {x: -116, y: 24},
           {
             face: FACES.neutral,
             headTurn: 0.3,
             rightArm: {
-              target: [122, -176],
-              elbow: [100, -96],
+              target: [146, -166],
+              elbow: [112, -90],
               hand: 'open',
               angle: 4,
             },
@@ -231,5 +255,13 @@ export const dentistScenes: Illustration[] = [
         ),
         drawPauseSign({x: -10, y: -320, scale: 1.1}),
       ),
+  },
+  {
+    id: 'leave-the-dentist',
+    name: 'Leave the dentist',
+    tags: ['health'],
+    keywords: ['dental visit is over'],
+    renderSvg: () =>
+      renderDeparture({child: ANA, parent: PARENT, sign: TOOTH_SIGN}),
   },
 ];

@@ -1,6 +1,6 @@
 import {BACKDROPS, renderVignette} from '../../illustrations/framing';
 import type {Illustration} from '../../illustrations/illustration';
-import {DAD, MIA, SAM, TEACHER} from '../../rig/cast';
+import {DAD, KAI, MIA, SAM, TEACHER} from '../../rig/cast';
 import type {Character} from '../../rig/character';
 import {COLORS, HAIR_COLORS, SKIN_TONES} from '../../rig/colors';
 import {FACES} from '../../rig/face';
@@ -16,6 +16,7 @@ import {
 } from '../../rig/postures';
 import {
   drawChalkboard,
+  drawClock,
   drawFrontChair,
   drawTable,
 } from '../../rig/props/furniture';
@@ -218,6 +219,32 @@ export const differentTeacherScenes: Illustration[] = [
             face: FACES.happy,
             rightArm: createWavingArm(MIA, RIGHT, 1),
           },
+        ),
+      ),
+  },
+  {
+    id: 'same-classmates',
+    name: 'My classmates',
+    tags: ['school', 'people'],
+    keywords: ['same classroom'],
+    renderSvg: () =>
+      renderRoom(
+        {x: 0, y: -250, size: 640},
+        COLORS.cream,
+        drawAlphabetBoard({x: -50, y: -466}),
+        drawClock(COLORS.orange, {x: 170, y: -470, scale: 1.2}),
+        [SAM, MIA, KAI].map((child, index) =>
+          drawPerson(
+            child,
+            {x: (index - 1) * 196, y: 10, scale: 0.88},
+            {
+              ...createSittingPosture(child),
+              ...mirrorArms({target: [26, -40], elbow: [70, -44]}),
+              headTurn: (1 - index) * 0.5,
+              behind: drawFrontChair(COLORS.blue),
+              underArms: drawTable(204, 134, {y: -32}),
+            },
+          ),
         ),
       ),
   },

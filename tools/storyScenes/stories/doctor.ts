@@ -5,10 +5,11 @@ import {
 } from '../../illustrations/framing';
 import type {Illustration} from '../../illustrations/illustration';
 import {DOCTOR, KAI, MOM, NURSE} from '../../rig/cast';
-import type {Character} from '../../rig/character';
+import {changeOutfit, type Character} from '../../rig/character';
 import {COLORS} from '../../rig/colors';
 import {FACES} from '../../rig/face';
 import {drawFigure} from '../../rig/figure';
+import {drawHand} from '../../rig/hand';
 import {drawMedicalCross, drawStethoscope} from '../../rig/props/medical';
 import {drawGlyph, drawHeart, drawSpeechBubble} from '../../rig/props/symbols';
 import {drawOpenBook, drawTeddy} from '../../rig/props/toys';
@@ -26,13 +27,13 @@ import {
   strokePath,
   type Markup,
 } from '../../rig/svg';
+import {renderDeparture, renderWaitingRoom} from '../appointments';
 import {
   ADULT_FRAME,
   drawPerson,
   renderRoom,
   type FigureOptions,
 } from '../staging';
-import {renderWaitingRoom} from '../waitingRoom';
 
 const PARENT: Character = {
   ...MOM,
@@ -210,5 +211,54 @@ export const doctorScenes: Illustration[] = [
           drawGlyph('?', COLORS.blue, {scale: 1.4}),
         ),
       ),
+  },
+  {
+    id: 'after-the-shot',
+    name: 'After the shot',
+    tags: ['health'],
+    keywords: ['my grown-up stays with me'],
+    renderSvg: () =>
+      renderVignette(
+        {x: 14, y: -144, size: 446},
+        BACKDROPS.green,
+        placeGroup(
+          {x: -88},
+          drawFigure(PARENT, {
+            turn: 0.4,
+            headTilt: 8,
+            face: FACES.focused,
+            rightArm: {target: [186, -76], isBehind: true},
+          }),
+        ),
+        placeGroup(
+          {x: 62, y: 24},
+          drawFigure(changeOutfit(KAI, {top: 'shortSleeves'}), {
+            headTilt: -6,
+            rightArm: {target: [96, 10], elbow: [72, -52]},
+          }),
+          placeGroup(
+            {x: 76, y: -42, angle: -24, scale: 0.62},
+            drawRect(-26, -11, 52, 22, COLORS.blue, 10),
+            fillRect(-9, -7, 18, 14, COLORS.white, 3),
+          ),
+          placeGroup(
+            {x: 50, y: -112, angle: 160, scale: 1.05},
+            drawHand('relaxed', PARENT.skinColor),
+          ),
+        ),
+        drawHeart({x: 96, y: -316, scale: 1.2}),
+      ),
+  },
+  {
+    id: 'leave-the-doctor',
+    name: 'Leave the doctor',
+    tags: ['health'],
+    keywords: ['doctor visit is over'],
+    renderSvg: () =>
+      renderDeparture({
+        child: KAI,
+        parent: PARENT,
+        sign: drawMedicalCross({scale: 1.2}),
+      }),
   },
 ];

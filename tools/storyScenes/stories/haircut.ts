@@ -65,7 +65,7 @@ export const haircutScenes: Illustration[] = [
         {x: 0, y: -160, size: 320},
         BACKDROPS.yellow,
         drawFigure(UNTRIMMED_LEO, {
-          onHead: drawOvergrownHair(7),
+          onHead: drawOvergrownHair(-2),
           rightArm: {
             target: [90, -152],
             elbow: [86, -70],

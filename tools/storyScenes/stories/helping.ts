@@ -1,6 +1,7 @@
 import {BACKDROPS} from '../../illustrations/framing';
 import type {Illustration} from '../../illustrations/illustration';
-import {DAD, MOM, SAM} from '../../rig/cast';
+import {ANA, DAD, MOM, SAM} from '../../rig/cast';
+import {changeOutfit} from '../../rig/character';
 import {COLORS, lightenColor} from '../../rig/colors';
 import {FACES} from '../../rig/face';
 import {drawFigure} from '../../rig/figure';
@@ -24,6 +25,8 @@ import {
   type Placement,
 } from '../../rig/svg';
 import {ADULT_FRAME, CHILD_FRAME, drawPerson, renderRoom} from '../staging';
+
+const SISTER = changeOutfit(ANA, {topColor: COLORS.teal});
 
 function drawStove(placement: Placement): string {
   return placeGroup(
@@ -144,7 +147,7 @@ export const helpingScenes: Illustration[] = [
         drawDiningTable(
           560,
           {y: -116},
-          [-180, 0, 180].map(x => drawPlate({x, scale: 0.72})),
+          [-195, -65, 65, 195].map(x => drawPlate({x, scale: 0.66})),
         ),
         drawSpeechBubble(
           {x: -10, y: -520, scale: 1.2, isMirrored: true},
@@ -162,9 +165,10 @@ export const helpingScenes: Illustration[] = [
         {x: 0, y: -250, size: 640},
         BACKDROPS.orange,
         [
-          {character: DAD, x: -196, scale: 0.94, headTurn: 0.5},
-          {character: MOM, x: 196, scale: 0.94, headTurn: -0.5},
-          {character: SAM, x: 0, scale: 0.84, headTurn: 0},
+          {character: DAD, x: -218, scale: 0.86, headTurn: 0.5},
+          {character: SAM, x: -74, scale: 0.76, headTurn: 0},
+          {character: SISTER, x: 72, scale: 0.68, headTurn: -0.3},
+          {character: MOM, x: 222, scale: 0.86, headTurn: -0.5},
         ].map(({character, x, scale, headTurn}) =>
           placeGroup(
             {x, y: -138, scale},
@@ -186,7 +190,9 @@ export const helpingScenes: Illustration[] = [
         drawDiningTable(
           590,
           {y: -122},
-          [-190, 0, 190].map(x => drawPlate({x, scale: 0.76}, drawSpaghetti())),
+          [-210, -70, 70, 210].map(x =>
+            drawPlate({x, scale: 0.68}, drawSpaghetti()),
+          ),
         ),
       ),
   },

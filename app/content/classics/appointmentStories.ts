@@ -33,7 +33,7 @@ export const APPOINTMENT_STORIES = [
   ]),
   defineClassic('classic-dentist', 'Going to the dentist', [
     [
-      'tooth',
+      'healthy-teeth',
       'My teeth help me bite and chew. Brushing helps to keep them healthy.',
     ],
     [
@@ -61,7 +61,7 @@ export const APPOINTMENT_STORIES = [
       'I can raise my hand if I need a break. That tells the dentist to pause.',
     ],
     [
-      'home',
+      'leave-the-dentist',
       'When the checkup is finished, the chair comes back up. Now we know how my teeth are doing, and it is time to leave.',
     ],
   ]),
@@ -91,11 +91,11 @@ export const APPOINTMENT_STORIES = [
       'It is okay to want to know what happens next. I can ask the doctor to show me first.',
     ],
     [
-      'bandage',
+      'after-the-shot',
       'Some checkups have a shot, and some do not. A shot can hurt for a short time. My grown-up stays with me.',
     ],
     [
-      'home',
+      'leave-the-doctor',
       'When the checkup is finished, we leave. Checkups help my family take care of me.',
     ],
   ]),

@@ -79,7 +79,7 @@ export const CHANGE_STORIES = [
       'A substitute has a different face and a different voice. They may do things in a different order. That is okay.',
     ],
     [
-      'friends',
+      'same-classmates',
       'Many things usually stay the same. I have the same classroom, the same classmates and the same lunchtime.',
     ],
     [

@@ -1,5 +1,5 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 
 import {useStyles} from '../context/ThemeContext';
 import {radii, spacing} from '../styles/metrics';
@@ -15,6 +15,7 @@ interface ChipProps {
   isSelected?: boolean;
   trailingIcon?: IconDefinition;
   accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -23,6 +24,7 @@ export function Chip({
   isSelected,
   trailingIcon,
   accessibilityLabel = label,
+  style,
 }: ChipProps) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onFill' : 'text';
@@ -34,7 +36,7 @@ export function Chip({
       aria-checked={isSelected}
       hitSlop={spacing.xs}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}>
+      style={[styles.chip, isSelected && styles.selected, style]}>
       {isSelected && <Icon icon={faCheck} size={12} color={color} />}
       <AppText
         variant="label"

@@ -8,15 +8,16 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, {FadeIn} from 'react-native-reanimated';
+
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {useStyles} from '../context/ThemeContext';
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {radii, spacing, touchSizes, TRANSITION_MS} from '../styles/metrics';
+import {radii, spacing, touchSizes} from '../styles/metrics';
 import {SCRIM_COLOR} from '../styles/palettes';
 import type {Theme} from '../styles/theme';
 import {AppText} from './AppText';
+import {FadeInView} from './FadeInView';
 import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
 
@@ -44,9 +45,7 @@ export function Dialog({
 
   return (
     <Overlay onClose={onClose}>
-      <Animated.View
-        entering={FadeIn.duration(TRANSITION_MS)}
-        style={styles.scrim}>
+      <FadeInView style={styles.scrim}>
         <Pressable
           aria-hidden
           disabled={ignoresScrimPress}
@@ -86,7 +85,7 @@ export function Dialog({
             </View>
           </SafeAreaView>
         </KeyboardAvoidingView>
-      </Animated.View>
+      </FadeInView>
     </Overlay>
   );
 }

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {useStyles} from '../context/ThemeContext';
+import {useStyles, useTheme} from '../context/ThemeContext';
 import {
   joinDuration,
   splitDuration,
@@ -15,7 +15,9 @@ import {Chip} from './Chip';
 import {FieldError} from './FieldError';
 import {TextField} from './TextField';
 
-const QUICK_DURATIONS_SEC = [30, 60, 120, 300, 600, 900, 1800];
+const QUICK_DURATIONS_SEC = [30, 60, 120, 180, 300, 600, 900, 1800];
+/** A chip's minimum width, in multiples of its font size. */
+const CHIP_WIDTH_RATIO = 5;
 const UNITS = ['hours', 'minutes', 'seconds'] as const;
 
 interface DurationFieldProps {
@@ -29,6 +31,8 @@ interface DurationFieldProps {
 export function DurationField({valueSec, onChange, error}: DurationFieldProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const {typography} = useTheme();
+  const {fontScale} = useWindowDimensions();
   const formatDuration = useDurationFormatter();
   // Typed parts stay as typed (90 minutes) for as long as they add up to `valueSec`.
   const [typedParts, setTypedParts] = useState(() => splitDuration(valueSec));
@@ -70,6 +74,13 @@ export function DurationField({valueSec, onChange, error}: DurationFieldProps) {
             label={formatDuration(durationSec)}
             isSelected={durationSec === valueSec}
             onPress={() => onChange(durationSec)}
+            style={[
+              styles.chip,
+              {
+                minWidth:
+                  typography.label.fontSize * CHIP_WIDTH_RATIO * fontScale,
+              },
+            ]}
           />
         ))}
       </View>
@@ -88,5 +99,12 @@ const createStyles = ({typography}: Theme) =>
       fontFamily: typography.title.fontFamily,
       fontSize: typography.title.fontSize,
     },
-    chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+    chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+    chip: {
+      flexGrow: 1,
+      flexBasis: '22%',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      paddingHorizontal: 0,
+    },
   });

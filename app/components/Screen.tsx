@@ -48,7 +48,9 @@ export function Screen({
             <View style={styles[layout]}>{children}</View>
           )}
           {footer && (
-            <View style={[columnStyles.column, styles.footer]}>{footer}</View>
+            <View style={styles.footerBar}>
+              <View style={[columnStyles.column, styles.footer]}>{footer}</View>
+            </View>
           )}
         </SafeAreaView>
       </KeyboardAvoidingView>
@@ -79,6 +81,7 @@ const createStyles = ({colors}: Theme) =>
       paddingVertical: spacing.md,
       gap: spacing.md,
     },
+    footerBar: {borderTopWidth: 1, borderTopColor: colors.divider},
     footer: {
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,

@@ -1,8 +1,9 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {spacing} from '../styles/metrics';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
 import {Icon} from './Icon';
@@ -37,8 +38,15 @@ export function SelectRow<Value extends string | number | null>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Dialog title={label} onClose={closeDialog}>
-          <View role="radiogroup" aria-label={label}>
+        <Dialog
+          title={label}
+          onClose={closeDialog}
+          footer={
+            staysOpen && (
+              <Button label={t('common.done')} onPress={closeDialog} />
+            )
+          }>
+          <View role="radiogroup" aria-label={label} style={styles.options}>
             {options.map(option => (
               <ListRow
                 key={String(option.value)}
@@ -54,11 +62,10 @@ export function SelectRow<Value extends string | number | null>({
               />
             ))}
           </View>
-          {staysOpen && (
-            <Button label={t('common.done')} onPress={closeDialog} />
-          )}
         </Dialog>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({options: {gap: spacing.sm}});

@@ -91,7 +91,7 @@ export function TextField({
   );
 }
 
-export function CharacterCounter({text, limit}: {text: string; limit: number}) {
+function CharacterCounter({text, limit}: {text: string; limit: number}) {
   const {t} = useTranslation();
   const length = countCodePoints(text);
 

@@ -83,7 +83,9 @@ captureScreen(
 
 captureScreen('schedule-editor-type-a-list', {}, async page => {
   await clickButtons(page, 'Schedules', 'Create', 'Type a list');
-  await page.keyboard.insertText(
+  await fillField(
+    page,
+    'One on each line, or separated by commas',
     '1. Time for a bath\n2. Put your pajamas on\n3. Brush teeth\n4. Go to sleep',
   );
 });

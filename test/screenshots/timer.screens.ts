@@ -21,11 +21,7 @@ async function openPasscodeDialog(page) {
     .click({delay: UNLOCK_HOLD_MS + 1000});
 }
 
-captureScreen(
-  'timer-setup',
-  {scenario: 'timerPresets', variants: 'all'},
-  openSetup,
-);
+captureScreen('timer-setup', {variants: 'all'}, openSetup);
 
 captureScreen(
   'timer-running',
@@ -52,12 +48,7 @@ captureScreen('timer-setup-zero', {}, async page => {
   await clickControl(page, 'Start');
 });
 
-captureScreen('timer-presets', {scenario: 'timerPresets'}, async page => {
-  await openSetup(page);
-  await page
-    .getByRole('button', {name: 'Save this timer'})
-    .scrollIntoViewIfNeeded();
-});
+captureScreen('timer-presets', {scenario: 'timerPresets'}, openSetup);
 
 captureScreen('timer-sound', {}, async page => {
   await clickControl(page, 'Settings', 'tab');

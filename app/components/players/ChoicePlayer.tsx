@@ -71,12 +71,12 @@ export function ChoicePlayer({
       <View role="radiogroup" aria-label={board.title} style={styles.options}>
         <FillGrid
           cells={[...board.entries.entries()]}
-          renderCell={([index, option], isNarrow) => (
+          renderCell={([index, option], size) => (
             <OptionCard
               option={option}
               index={index}
               state={getOptionState(option)}
-              isNarrow={isNarrow}
+              size={size}
               onPress={() => chooseOption(option)}
             />
           )}

@@ -8,13 +8,20 @@ import {spacing} from '../../styles/metrics';
 /** About how much of the window's height a player's header and controls take. */
 const CONTROLS_HEIGHT = 220;
 
-/** Cells narrower than this have no room for a caption beside a checkbox. */
-const NARROW_CELL_WIDTH = 160;
+/** How much room a cell has for its caption. */
+export type CellSize = 'narrow' | 'standard' | 'wide';
+
+function classifyCellWidth(width: number): CellSize {
+  if (width < 160) {
+    return 'narrow';
+  }
+  return width < 260 ? 'standard' : 'wide';
+}
 
 interface FillGridProps<Cell> {
   /** A null cell leaves its slot empty. A last row with fewer cells stretches them. */
   cells: (Cell | null)[];
-  renderCell: (cell: Cell, isNarrow: boolean) => ReactNode;
+  renderCell: (cell: Cell, size: CellSize) => ReactNode;
 }
 
 /** Lays cells out to fill the player, as large and as square as the window allows. */
@@ -26,7 +33,7 @@ export function FillGrid<Cell>({cells, renderCell}: FillGridProps<Cell>) {
     gridWidth,
     height - CONTROLS_HEIGHT,
   );
-  const isNarrow = gridWidth / columnCount < NARROW_CELL_WIDTH;
+  const cellSize = classifyCellWidth(gridWidth / columnCount);
 
   return (
     <View style={styles.grid}>
@@ -34,7 +41,7 @@ export function FillGrid<Cell>({cells, renderCell}: FillGridProps<Cell>) {
         <View key={rowIndex} style={styles.row}>
           {row.map((cell, columnIndex) => (
             <View key={columnIndex} style={styles.cell}>
-              {cell !== null && renderCell(cell, isNarrow)}
+              {cell !== null && renderCell(cell, cellSize)}
             </View>
           ))}
         </View>

@@ -10,14 +10,21 @@ import type {Theme} from '../../styles/theme';
 import {Icon} from '../Icon';
 import {Picture} from '../Picture';
 import {Touchable} from '../Touchable';
+import type {CellSize} from './FillGrid';
 import {FittedCaption} from './FittedCaption';
 import {PlayerCard} from './PlayerCard';
+
+const labelVariants = {
+  narrow: 'label',
+  standard: 'subtitle',
+  wide: 'title',
+} as const;
 
 interface OptionCardProps {
   option: Entry;
   index: number;
   state: 'neutral' | 'chosen' | 'dimmed';
-  isNarrow: boolean;
+  size: CellSize;
   onPress: () => void;
 }
 
@@ -25,7 +32,7 @@ export function OptionCard({
   option,
   index,
   state,
-  isNarrow,
+  size,
   onPress,
 }: OptionCardProps) {
   const styles = useStyles(createStyles);
@@ -53,7 +60,7 @@ export function OptionCard({
         </View>
         {option.text !== '' && (
           <FittedCaption
-            variant={isNarrow ? 'label' : 'subtitle'}
+            variant={labelVariants[size]}
             color={isDimmed ? 'secondaryText' : 'text'}
             weight={isDimmed ? 'regular' : 'semibold'}
             align="center"

@@ -34,14 +34,14 @@ export function ReviewView({
       <SwipeArea onSwipe={pager.turnPage}>
         <FillGrid
           cells={stepIndexes}
-          renderCell={(index, isNarrow) => (
+          renderCell={(index, size) => (
             <StepCard
               key={entries[index].id}
               entry={entries[index]}
               index={index}
               progress={progress[entries[index].id]}
               isCurrent={index === currentIndex}
-              size={isNarrow ? 'narrow' : 'standard'}
+              size={size}
               actions={actions}
             />
           )}

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Animated, {FadeIn} from 'react-native-reanimated';
 
 import {useStyles} from '../../context/ThemeContext';
 import type {ProgressSummary} from '../../domain/scheduleProgress';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {radii, spacing, TRANSITION_MS} from '../../styles/metrics';
+import {radii, spacing} from '../../styles/metrics';
 import type {Theme} from '../../styles/theme';
 import {AppText} from '../AppText';
+import {FadeInView} from '../FadeInView';
 import {Picture} from '../Picture';
 import {ProgressBar} from '../ProgressBar';
 import {Row} from '../Row';
@@ -25,9 +25,7 @@ export function ScheduleStatus({
 
   if (isFinished) {
     return (
-      <Animated.View
-        entering={FadeIn.duration(TRANSITION_MS)}
-        style={styles.banner}>
+      <FadeInView style={styles.banner}>
         <Picture imageId="star" style={styles.star} />
         <AppText
           role="heading"
@@ -36,7 +34,7 @@ export function ScheduleStatus({
           maxFontSizeMultiplier={1.4}>
           {t('players.allDone')}
         </AppText>
-      </Animated.View>
+      </FadeInView>
     );
   }
 

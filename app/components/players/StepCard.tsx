@@ -9,6 +9,7 @@ import {useEntryName} from '../../hooks/useEntryName';
 import type {StepActions} from '../../hooks/useStepActions';
 import {spacing, touchSizes} from '../../styles/metrics';
 import type {Theme} from '../../styles/theme';
+import type {CellSize} from './FillGrid';
 import {FittedCaption} from './FittedCaption';
 import {PlayerCard} from './PlayerCard';
 import {StepCheckbox} from './StepCheckbox';
@@ -18,6 +19,7 @@ import {StepPicture} from './StepPicture';
 const captionVariants = {
   narrow: 'caption',
   standard: 'label',
+  wide: 'subtitle',
   large: 'title',
 } as const;
 
@@ -26,8 +28,8 @@ interface StepCardProps {
   index: number;
   progress: StepProgress | undefined;
   isCurrent: boolean;
-  /** `narrow` has a smaller caption; `large` is for a pair of steps. */
-  size: 'narrow' | 'standard' | 'large';
+  /** `large` is for a pair of steps. */
+  size: CellSize | 'large';
   /** Replaces the step's number and "Now". */
   heading?: string;
   actions: StepActions;
@@ -74,7 +76,7 @@ export const StepCard = memo(function StepCard({
         <FittedCaption
           variant={captionVariants[size]}
           color={status === 'open' ? 'text' : 'secondaryText'}
-          numberOfLines={3}
+          numberOfLines={size === 'narrow' ? 3 : 5}
           style={[
             styles.caption,
             status === 'skipped' && styles.skippedCaption,

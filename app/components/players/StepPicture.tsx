@@ -117,8 +117,8 @@ const createStyles = ({colors}: Theme) =>
     filledBadgeText: {color: colors.onFill},
     corner: {
       position: 'absolute',
-      top: spacing.sm,
-      right: spacing.sm,
+      top: 6,
+      right: 6,
       flexDirection: 'row',
       gap: spacing.sm,
     },

@@ -82,7 +82,7 @@ export function StoryPlayer({story}: {story: Story}) {
           </EmptyState>
         )}
       </SwipeArea>
-      {page && (
+      {page && story.entries.length > 1 && (
         <PageDots
           pageIndex={pager.pageIndex}
           pageCount={story.entries.length}

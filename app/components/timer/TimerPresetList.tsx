@@ -14,35 +14,28 @@ import {
 } from '../../hooks/useTimerPresets';
 import {spacing} from '../../styles/metrics';
 import {AppText} from '../AppText';
-import {Button} from '../Button';
 import {IconButton} from '../IconButton';
 import {Thumbnail} from '../Picture';
 import {QueryContent} from '../QueryContent';
 import {Row} from '../Row';
 import {SectionCard} from '../SectionCard';
 
-export function TimerPresetList({onSave}: {onSave: () => void}) {
+/** The saved timers. It renders nothing until there is one. */
+export function TimerPresetList() {
   const {t} = useTranslation();
 
   return (
-    <SectionCard icon={faBookmark} title={t('timer.presets.title')}>
-      <QueryContent query={useTimerPresets()}>
-        {presets =>
-          presets.length === 0 ? (
-            <AppText variant="label" color="secondaryText">
-              {t('timer.presets.empty')}
-            </AppText>
-          ) : (
-            presets.map(preset => <PresetRow key={preset.id} preset={preset} />)
-          )
-        }
-      </QueryContent>
-      <Button
-        variant="outline"
-        label={t('timer.presets.save')}
-        onPress={onSave}
-      />
-    </SectionCard>
+    <QueryContent query={useTimerPresets()}>
+      {presets =>
+        presets.length > 0 && (
+          <SectionCard icon={faBookmark} title={t('timer.presets.title')}>
+            {presets.map(preset => (
+              <PresetRow key={preset.id} preset={preset} />
+            ))}
+          </SectionCard>
+        )
+      }
+    </QueryContent>
   );
 }
 

@@ -1,3 +1,4 @@
+import {faBookmark} from '@fortawesome/free-solid-svg-icons/faBookmark';
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
@@ -65,6 +66,7 @@ export function TimerSetupScreen() {
         />
       }>
       <RunningTimerCard />
+      <TimerPresetList />
       <SectionCard icon={faClock} title={t('timer.duration')}>
         <Controller
           control={control}
@@ -105,7 +107,12 @@ export function TimerSetupScreen() {
           />
         )}
       </SectionCard>
-      <TimerPresetList onSave={() => acceptTap('preset') && submitPreset()} />
+      <Button
+        variant="outline"
+        icon={faBookmark}
+        label={t('timer.presets.save')}
+        onPress={() => acceptTap('preset') && submitPreset()}
+      />
     </Screen>
   );
 }

@@ -11,6 +11,9 @@ import type {Services} from '../services/Services';
 import {loadFonts} from '../styles/fonts';
 import {readStoredState} from './useStoredState';
 
+/** The clean-up lists every media file, so it waits until the first screens have loaded. */
+const CLEAN_UP_DELAY_MS = 30_000;
+
 interface StartupState {
   repositories: Repositories;
   preferences: Preferences;
@@ -33,7 +36,7 @@ async function loadStartupState(services: Services): Promise<StartupState> {
       .deleteDirectory(TEMPORARY_DIRECTORY)
       .catch(warnOfCleanUpFailure),
   ]);
-  repositories.cleanUp().catch(warnOfCleanUpFailure);
+
   return {repositories, preferences, lock, timer};
 }
 
@@ -46,6 +49,16 @@ export function useStartup(): StartupState | null {
   useEffect(() => {
     loadStartupState(services).then(setState, showBoundary);
   }, [services, showBoundary]);
+
+  useEffect(() => {
+    if (state) {
+      const timeout = setTimeout(
+        () => state.repositories.cleanUp().catch(warnOfCleanUpFailure),
+        CLEAN_UP_DELAY_MS,
+      );
+      return () => clearTimeout(timeout);
+    }
+  }, [state]);
 
   return state;
 }

@@ -9,12 +9,13 @@ const SYNONYM_GROUPS: &str = include_str!("synonyms.txt");
 const MIN_PREFIX_LENGTH: usize = 2;
 const MIN_TYPO_LENGTH: usize = 4;
 
-// How strongly a term matches a query word.
+// How strongly a term matches a query word. A prefix of a name ranks below any whole word.
 const EXACT_WEIGHT: f32 = 1.0;
 const STEM_WEIGHT: f32 = 0.9;
 const SYNONYM_WEIGHT: f32 = 0.7;
-const PREFIX_WEIGHT: f32 = 0.24;
+const PREFIX_WEIGHT: f32 = 0.2;
 const TYPO_WEIGHT: f32 = 0.5;
+const FIRST_LETTER_TYPO_WEIGHT: f32 = 0.3;
 
 // How strongly a term describes a picture. The words of a name share `WHOLE_NAME_WEIGHT`, which
 // ranks "Apple" above "Apple juice".
@@ -30,6 +31,14 @@ struct Term {
     word: String,
     stem: String,
     scores: Scores,
+}
+
+type Matches<'a> = Vec<(&'a Term, f32)>;
+
+#[derive(Default)]
+struct Relevance {
+    matched_word_count: usize,
+    score: f32,
 }
 
 pub struct SearchIndex {
@@ -71,64 +80,83 @@ impl SearchIndex {
     /// Returns picture indexes: those that match the most words first, then by score, then in
     /// catalog order.
     pub fn search(&self, query: &str) -> Vec<usize> {
-        let mut totals: HashMap<usize, (usize, f32)> = HashMap::new();
-        for word in split_words(query) {
-            let scores = self.score_word(&word);
-            let inverse_frequency = (self.picture_count as f32 / scores.len() as f32).ln_1p();
-            for (picture_index, score) in scores {
-                let (word_count, total_score) = totals.entry(picture_index).or_default();
-                *word_count += 1;
-                *total_score += score * inverse_frequency;
-            }
+        let words = split_words(query);
+        let mut relevances = BTreeMap::new();
+        for word in &words {
+            self.add_matches(&mut relevances, self.match_word(word, words.len() == 1), 1);
         }
-        let mut ranking: Vec<_> = totals.into_iter().collect();
-        ranking.sort_by(|(left_index, left), (right_index, right)| {
-            (right.0.cmp(&left.0))
-                .then(right.1.total_cmp(&left.1))
-                .then(left_index.cmp(right_index))
+        // "rain coat" also finds "raincoat".
+        for pair in words.windows(2) {
+            self.add_matches(
+                &mut relevances,
+                self.match_whole_word(&pair.concat()),
+                pair.len(),
+            );
+        }
+
+        let mut ranking: Vec<_> = relevances.into_iter().collect();
+        ranking.sort_by(|(_, left), (_, right)| {
+            let by_word_count = right.matched_word_count.cmp(&left.matched_word_count);
+            by_word_count.then(right.score.total_cmp(&left.score))
         });
         ranking.into_iter().map(|(index, _)| index).collect()
     }
 
-    fn score_word(&self, word: &str) -> Scores {
+    /// Adds each picture's best match. A rare word counts for more than a common one.
+    fn add_matches(
+        &self,
+        relevances: &mut BTreeMap<usize, Relevance>,
+        matches: Matches,
+        word_count: usize,
+    ) {
         let mut scores = Scores::new();
-        for (term, weight) in self.match_terms(word) {
+        for (term, weight) in matches {
             for (&picture_index, score) in &term.scores {
                 raise_score(&mut scores, picture_index, score * weight);
             }
         }
-        scores
+        let inverse_frequency = (self.picture_count as f32 / scores.len() as f32).ln_1p();
+        for (picture_index, score) in scores {
+            let relevance = relevances.entry(picture_index).or_default();
+            relevance.matched_word_count += word_count;
+            relevance.score += score * inverse_frequency;
+        }
     }
 
-    fn match_terms(&self, word: &str) -> Vec<(&Term, f32)> {
+    fn match_word(&self, word: &str, is_only_word: bool) -> Matches<'_> {
+        let length = word.chars().count();
+        let mut matches = self.match_whole_word(word);
+        // "car" also lists "carrot", but "red car" must not prefer "red card".
+        if length >= MIN_PREFIX_LENGTH && (is_only_word || matches.is_empty()) {
+            matches.extend(
+                self.filter_terms(|term| term.word.starts_with(word).then_some(PREFIX_WEIGHT)),
+            );
+        }
+        // A word that matches as typed is not a typo: "coat" must not find "goat".
+        if length >= MIN_TYPO_LENGTH && matches.is_empty() {
+            matches = self.filter_terms(|term| weigh_typo(&term.word, word));
+        }
+        matches
+    }
+
+    fn match_whole_word(&self, word: &str) -> Matches<'_> {
         let stem = stem_word(word);
-        let synonyms: Vec<&String> = self
+        let synonyms = self
             .synonym_stems
             .iter()
-            .filter(|group| group.contains(&stem))
-            .flatten()
-            .collect();
-        let length = word.chars().count();
-        let matches = self.filter_terms(|term| {
+            .find(|group| group.contains(&stem));
+        self.filter_terms(|term| {
             if term.word == word {
                 Some(EXACT_WEIGHT)
             } else if term.stem == stem {
                 Some(STEM_WEIGHT)
-            } else if synonyms.contains(&&term.stem) {
-                Some(SYNONYM_WEIGHT)
             } else {
-                (length >= MIN_PREFIX_LENGTH && term.word.starts_with(word))
-                    .then_some(PREFIX_WEIGHT)
+                synonyms?.contains(&term.stem).then_some(SYNONYM_WEIGHT)
             }
-        });
-        // A word that matches as typed is not a typo: "coat" must not find "goat".
-        if !matches.is_empty() || length < MIN_TYPO_LENGTH {
-            return matches;
-        }
-        self.filter_terms(|term| is_one_edit_apart(&term.word, word).then_some(TYPO_WEIGHT))
+        })
     }
 
-    fn filter_terms(&self, get_weight: impl Fn(&Term) -> Option<f32>) -> Vec<(&Term, f32)> {
+    fn filter_terms(&self, get_weight: impl Fn(&Term) -> Option<f32>) -> Matches<'_> {
         self.terms
             .iter()
             .filter_map(|term| Some((term, get_weight(term)?)))
@@ -137,8 +165,12 @@ impl SearchIndex {
 }
 
 fn weigh_words(picture: &Picture) -> Vec<(String, f32)> {
-    let name_words = split_words(&picture.name);
+    let mut name_words = split_words(&picture.name);
     let name_weight = NAME_WEIGHT + WHOLE_NAME_WEIGHT / name_words.len() as f32;
+    // "icecream" also finds "Ice cream".
+    if name_words.len() == 2 {
+        name_words.push(name_words.concat());
+    }
     let mut words: Vec<_> = name_words
         .into_iter()
         .map(|word| (word, name_weight))
@@ -157,11 +189,26 @@ fn weigh_words(picture: &Picture) -> Vec<(String, f32)> {
     words
 }
 
+/// Matches `word`, or its singular, with one letter added, removed, changed or transposed.
+fn weigh_typo(term: &str, word: &str) -> Option<f32> {
+    let is_one_edit_apart = |word: &str| {
+        word.len() >= MIN_TYPO_LENGTH
+            && term.len().abs_diff(word.len()) <= 1
+            && strsim::osa_distance(term, word) == 1
+    };
+    if !is_one_edit_apart(word) && !word.strip_suffix('s').is_some_and(is_one_edit_apart) {
+        None
+    } else if term.chars().next() == word.chars().next() {
+        Some(TYPO_WEIGHT)
+    } else {
+        Some(FIRST_LETTER_TYPO_WEIGHT)
+    }
+}
+
 fn raise_score(scores: &mut Scores, picture_index: usize, score: f32) {
     let best_score = scores.entry(picture_index).or_default();
     *best_score = best_score.max(score);
 }
 
-fn is_one_edit_apart(left: &str, right: &str) -> bool {
-    left.len().abs_diff(right.len()) <= 1 && strsim::osa_distance(left, right) == 1
-}
+#[cfg(test)]
+mod tests;

@@ -11,8 +11,8 @@ use crate::state::SharedState;
 
 /// Locks the account's row until the transaction ends, and returns whether the account exists.
 ///
-/// Every change to an account's manifests or media takes this lock before any other. It is never
-/// held while a body streams.
+/// Every change to an account's manifests or media locks this row before any other row. The lock
+/// is never held while a body streams.
 pub async fn lock_account(transaction: &mut PgConnection, account_id: Uuid) -> sqlx::Result<bool> {
     let row = sqlx::query!(
         "SELECT id FROM accounts WHERE id = $1 FOR UPDATE",

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use axum::Router;
 use axum::extract::DefaultBodyLimit;
 use axum::http::{HeaderValue, Method, header};
@@ -20,7 +22,7 @@ use crate::state::SharedState;
 use crate::{account, auth, backup, events, health, images, media};
 
 const MAX_JSON_BODY_BYTES: usize = 4096;
-const CORS_MAX_AGE: std::time::Duration = std::time::Duration::from_secs(3600);
+const CORS_MAX_AGE: Duration = Duration::from_secs(3600);
 
 #[derive(OpenApi)]
 #[openapi(

@@ -165,8 +165,9 @@ pub async fn verify_code(
 
 fn parse_email(text: &str) -> ApiResult<Address> {
     let email = text.trim().to_lowercase();
-    // A quoted local part would give one mailbox many spellings, each with its own rate limits.
-    if email.len() > MAX_EMAIL_BYTES || email.contains('"') {
+    // A quoted local part would give one mailbox many spellings, each with its own rate limits,
+    // and an address literal would let the client choose the host that the mail is relayed to.
+    if email.len() > MAX_EMAIL_BYTES || email.contains(['"', '[']) {
         return Err(ApiError::InvalidEmail);
     }
     email.parse().map_err(|_| ApiError::InvalidEmail)

@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use axum::body::Bytes;
 use axum::http::{HeaderMap, HeaderName, header};
 use serde::Deserialize;
@@ -20,7 +22,7 @@ pub struct Manifest {
     ancestors: Vec<Uuid>,
     schema_version: u32,
     media_keys: Vec<RemoteKey>,
-    records: std::collections::HashMap<String, serde_json::Value>,
+    records: HashMap<String, serde_json::Value>,
 }
 
 /// serde skips the other fields without decoding them, so they may hold lone surrogates.

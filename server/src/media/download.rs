@@ -4,8 +4,9 @@ use axum::body::Body;
 use axum::extract::State;
 use axum::http::{HeaderMap, StatusCode, header};
 use axum::response::Response;
-use tokio::io::{AsyncReadExt, AsyncSeekExt};
+use futures_util::TryStreamExt;
 
+use super::reader::stream_range;
 use super::remote_key::RemoteKey;
 use crate::auth::keys::Claims;
 use crate::auth::session::SessionErrors;
@@ -79,12 +80,9 @@ pub async fn get_media(
             .status(StatusCode::PARTIAL_CONTENT)
             .header(header::CONTENT_RANGE, content_range);
     }
-    let mut file = tokio::fs::File::from_std(file);
-    file.seek(std::io::SeekFrom::Start(range.start)).await?;
-    let body = Body::from_stream(tokio_util::io::ReaderStream::with_capacity(
-        file.take(range.end - range.start),
-        256 * 1024,
-    ));
+    let chunks = stream_range(file, range)
+        .inspect_err(move |error| tracing::error!(%media_id, %error, "cannot read the media file"));
+    let body = Body::from_stream(chunks);
     Ok(response.body(body).map_err(anyhow::Error::from)?)
 }
 

@@ -2,6 +2,9 @@
 
 pub mod download;
 pub mod files;
+mod page_cache;
+mod reader;
 pub mod remote_key;
 pub mod removal;
 pub mod upload;
+mod writer;

@@ -4,12 +4,12 @@ use axum::http::{HeaderMap, StatusCode};
 use axum_extra::headers::{ContentLength, HeaderMapExt};
 use futures_util::TryStreamExt;
 use sha2::{Digest, Sha256};
-use tokio::io::AsyncWriteExt;
 use tracing::Instrument;
 use uuid::Uuid;
 
 use super::remote_key::RemoteKey;
 use super::removal::remove_incomplete_upload;
+use super::writer::ChunkWriter;
 use crate::account::lock_account;
 use crate::auth::session::{Session, SessionErrors};
 use crate::error::{ApiError, ApiResult, ErrorBody};
@@ -125,29 +125,51 @@ async fn reserve_quota(state: &AppState, upload: &Upload) -> ApiResult<()> {
 
 /// Streams `body` to the upload's file, verifies it, and makes it durable.
 async fn write_file(state: &AppState, upload: &Upload, body: Body) -> ApiResult<()> {
-    let mut file = tokio::fs::File::create_new(state.media_files.get_path(upload.media_id)).await?;
+    let mut writer = ChunkWriter::create(state.media_files.get_path(upload.media_id)).await?;
     let mut chunks = body
         .into_data_stream()
         .map_err(|error| classify_body_error(&error));
     let mut hasher = Sha256::new();
-    let mut received_bytes = 0;
     while let Some(chunk) = chunks.try_next().await? {
-        file.write_all(&chunk).await?;
+        writer.start_write(chunk.clone()).await?;
         hasher.update(&chunk);
-        received_bytes += chunk.len() as u64;
     }
-    if received_bytes != upload.size_bytes {
+    if writer.size_bytes() != upload.size_bytes {
         return Err(ApiError::IncompleteBody);
     }
     if hex::encode(hasher.finalize()) != upload.remote_key.as_str() {
         return Err(ApiError::ChecksumMismatch);
     }
-    file.flush().await?;
-    tokio::try_join!(file.sync_all(), state.media_files.sync_directory())?;
+    tokio::try_join!(writer.sync_file(), state.media_files.sync_directory())?;
     Ok(())
 }
 
+/// Commits the usual case, a key that is new to the account, and returns whether it applied.
+///
+/// It takes the account's lock in shared mode. That excludes every holder of `lock_account` but not
+/// other uploads, whose commits can then share one WAL flush.
+async fn commit_new_key(state: &AppState, upload: &Upload) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "UPDATE media SET remote_key = $3, last_used_at = now()
+         WHERE id = $1
+           AND account_id = (SELECT id FROM accounts WHERE id = $2 FOR KEY SHARE)
+           AND NOT EXISTS (SELECT FROM media WHERE account_id = $2 AND remote_key = $3)",
+        upload.media_id,
+        upload.account_id,
+        upload.remote_key.as_str(),
+    )
+    .execute(&state.pool)
+    .await;
+    match result {
+        Err(sqlx::Error::Database(error)) if error.is_unique_violation() => Ok(false),
+        result => Ok(result?.rows_affected() == 1),
+    }
+}
+
 async fn commit_upload(state: &AppState, upload: &Upload) -> ApiResult<CommitOutcome> {
+    if commit_new_key(state, upload).await? {
+        return Ok(CommitOutcome::Added);
+    }
     let mut transaction = state.pool.begin().await?;
     if !lock_account(&mut transaction, upload.account_id).await? {
         return Err(ApiError::Unauthorized);

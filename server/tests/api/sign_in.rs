@@ -53,6 +53,7 @@ async fn invalid_addresses_are_rejected(pool: PgPool) {
     for email in [
         "",
         "parent",
+        "a@[127.0.0.1]",
         "a@b.test\r\nBcc: c@d.test",
         "a\0@b.test",
         "\"a\"@b.test",

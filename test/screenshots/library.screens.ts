@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {clickButtons, clickControl} from '../e2e/support/controls';
+import {clickButtons, clickControl, waitForText} from '../e2e/support/controls';
 import {
   createCameraPhoto,
   importPhotos,
@@ -11,7 +11,7 @@ const ownPictures = {scenario: 'libraryOwnPictures'};
 
 async function openLibrary(page: Page, ...names: string[]) {
   await clickControl(page, 'Library');
-  await page.getByRole('heading', {name: 'Library'}).waitFor();
+  await waitForText(page, 'Wake up');
   await clickButtons(page, ...names);
 }
 
@@ -109,13 +109,15 @@ captureScreen(
   },
 );
 
-captureScreen('image-detail', {...ownPictures, variants: 'all'}, page =>
-  openLibrary(page, 'Our dog Biscuit'),
-);
+captureScreen('image-detail', {...ownPictures, variants: 'all'}, async page => {
+  await openLibrary(page, 'Our dog Biscuit');
+  await waitForText(page, 'About this picture');
+});
 
 captureScreen('image-detail-starter', {}, async page => {
   await searchLibrary(page, 'kingfisher');
   await clickControl(page, 'Kingfisher');
+  await waitForText(page, 'About this picture');
 });
 
 captureScreen('image-add-tag', ownPictures, page =>
@@ -126,12 +128,17 @@ captureScreen('image-delete', ownPictures, page =>
   openLibrary(page, 'Our dog Biscuit', 'Delete picture'),
 );
 
+async function openTags(page: Page, expectedText: string) {
+  await openLibrary(page, 'Library options', 'Manage tags');
+  await waitForText(page, expectedText);
+}
+
 captureScreen('tags', {...ownPictures, variants: 'all'}, page =>
-  openLibrary(page, 'Library options', 'Manage tags'),
+  openTags(page, 'These are the tags you added'),
 );
 
 captureScreen('tags-empty', {}, page =>
-  openLibrary(page, 'Library options', 'Manage tags'),
+  openTags(page, 'No tags of your own yet'),
 );
 
 captureScreen('image-picker', {variants: 'all'}, page =>

@@ -2,7 +2,7 @@ import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {ImageEntry} from '../../domain/images';
 import {getFilterKey} from '../../domain/library';
@@ -21,6 +21,9 @@ import {AddImageDialogs, type AddImageView} from './AddImageDialogs';
 import {FilterChips} from './FilterChips';
 import {LibraryTile} from './LibraryTile';
 import {TileGrid} from './TileGrid';
+
+/** Below this width, in points at the default text size, the search field's label does not fit. */
+const NARROW_WINDOW_WIDTH = 360;
 
 interface ImageBrowserProps extends Omit<
   ScreenProps,
@@ -49,6 +52,8 @@ export function ImageBrowser({
 }: ImageBrowserProps) {
   const {t} = useTranslation();
   const isLandscape = useIsLandscape();
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
   const {
     text,
     setText,
@@ -120,6 +125,7 @@ export function ImageBrowser({
         <View style={[styles.search, isLandscape && styles.landscapeSearch]}>
           <SearchField
             label={t('library.search')}
+            placeholder={t(isNarrow ? 'library.shortSearch' : 'library.search')}
             value={text}
             onChangeText={setText}
             containerStyle={styles.fill}

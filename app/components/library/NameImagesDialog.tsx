@@ -9,6 +9,7 @@ import type {ImageEntry} from '../../domain/images';
 import {createTextSchema} from '../../hooks/createTextSchema';
 import {useGuardedClose} from '../../hooks/useDiscardGuard';
 import {useRenameImages} from '../../hooks/useImageMutations';
+import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {spacing} from '../../styles/metrics';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
@@ -39,6 +40,7 @@ export function NameImagesDialog({images, onDone}: NameImagesDialogProps) {
   });
   const skipNaming = useGuardedClose(formState.isDirty, () => onDone(images));
   const isSingle = images.length === 1;
+  const isCompact = useIsLandscape() || !isSingle;
 
   const saveNames = handleSubmit(({names}) => {
     const namedImages = images.map((image, index) => ({
@@ -54,8 +56,8 @@ export function NameImagesDialog({images, onDone}: NameImagesDialogProps) {
       onClose={skipNaming}
       ignoresScrimPress>
       {images.map((image, index) => (
-        <View key={image.id} style={[styles.image, !isSingle && styles.row]}>
-          <Thumbnail imageId={image.id} size={isSingle ? 148 : 64} />
+        <View key={image.id} style={[styles.image, isCompact && styles.row]}>
+          <Thumbnail imageId={image.id} size={isCompact ? 72 : 148} />
           <FormTextField
             control={control}
             name={`names.${index}`}
@@ -68,7 +70,7 @@ export function NameImagesDialog({images, onDone}: NameImagesDialogProps) {
             characterLimit={MAX_NAME_LENGTH}
             returnKeyType="done"
             onSubmitEditing={isSingle ? () => saveNames() : undefined}
-            containerStyle={isSingle ? styles.singleField : styles.rowField}
+            containerStyle={isCompact ? styles.rowField : styles.wideField}
           />
         </View>
       ))}
@@ -94,6 +96,6 @@ export function NameImagesDialog({images, onDone}: NameImagesDialogProps) {
 const styles = StyleSheet.create({
   image: {alignItems: 'center', gap: spacing.md},
   row: {flexDirection: 'row'},
-  singleField: {alignSelf: 'stretch'},
+  wideField: {alignSelf: 'stretch'},
   rowField: {flex: 1},
 });

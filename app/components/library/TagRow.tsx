@@ -1,30 +1,22 @@
-import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
-import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useDialogs} from '../../context/DialogContext';
 import {includesTag} from '../../domain/library';
 import type {Tag} from '../../domain/records';
-import {useConfirmDelete} from '../../hooks/useConfirmDelete';
 import {useDeleteTag, useRenameTag, useTagNames} from '../../hooks/useTags';
 import {spacing} from '../../styles/metrics';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
-import {MenuButton} from '../MenuButton';
-import {NameDialog} from '../NameDialog';
 import {Thumbnail} from '../Picture';
+import {RenameDeleteMenu} from './RenameDeleteMenu';
 
 export function TagRow({tag}: {tag: Tag & {imageIds: string[]}}) {
   const {t} = useTranslation();
   const {confirm} = useDialogs();
-  const confirmDelete = useConfirmDelete();
   const tagNames = useTagNames();
   const {mutate: renameTag} = useRenameTag();
   const {mutate: deleteTag} = useDeleteTag();
-  const [isRenaming, setIsRenaming] = useState(false);
-  const closeDialog = () => setIsRenaming(false);
 
   const confirmMerge = (name: string) =>
     confirm({
@@ -33,17 +25,11 @@ export function TagRow({tag}: {tag: Tag & {imageIds: string[]}}) {
       confirmLabel: t('library.tags.mergeConfirm'),
     });
 
-  const saveName = async (name: string) => {
+  const saveName = async (name: string, onSuccess: () => void) => {
     const isMerge =
       includesTag(tagNames, name) && !includesTag([tag.name], name);
     if (!isMerge || (await confirmMerge(name))) {
-      renameTag({id: tag.id, name}, {onSuccess: closeDialog});
-    }
-  };
-
-  const requestDeletion = async () => {
-    if (await confirmDelete(tag.name, t('library.tags.deleteMessage'))) {
-      deleteTag(tag.id);
+      renameTag({id: tag.id, name}, {onSuccess});
     }
   };
 
@@ -56,31 +42,13 @@ export function TagRow({tag}: {tag: Tag & {imageIds: string[]}}) {
           {t('library.resultCount', {count: tag.imageIds.length})}
         </AppText>
       </View>
-      <MenuButton
-        title={tag.name}
-        actions={[
-          {
-            icon: faPen,
-            label: t('common.rename'),
-            onPress: () => setIsRenaming(true),
-          },
-          {
-            icon: faTrash,
-            label: t('common.delete'),
-            isDestructive: true,
-            onPress: requestDeletion,
-          },
-        ]}
+      <RenameDeleteMenu
+        name={tag.name}
+        renameTitle={t('library.tags.rename')}
+        deleteMessage={t('library.tags.deleteMessage')}
+        onRename={saveName}
+        onDelete={() => deleteTag(tag.id)}
       />
-      {isRenaming && (
-        <NameDialog
-          title={t('library.tags.rename')}
-          label={t('library.naming.name')}
-          initialName={tag.name}
-          onSave={saveName}
-          onClose={closeDialog}
-        />
-      )}
     </Card>
   );
 }

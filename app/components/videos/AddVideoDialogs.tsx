@@ -92,11 +92,7 @@ export function AddVideoDialogs({
       )}
       {isCameraDenied && <CameraDeniedDialog onClose={dismissDenial} />}
       {addition.isSuccess && (
-        <NameVideoDialog
-          title={t('videos.add.name')}
-          video={addition.data}
-          onClose={addition.reset}
-        />
+        <NameVideoDialog video={addition.data} onClose={addition.reset} />
       )}
     </>
   );

@@ -5,18 +5,18 @@ import {useRenameVideo} from '../../hooks/useVideos';
 import {NameDialog} from '../NameDialog';
 
 interface NameVideoDialogProps {
-  title: string;
   video: Pick<VideoEntry, 'id' | 'title'>;
   onClose: () => void;
 }
 
-export function NameVideoDialog({title, video, onClose}: NameVideoDialogProps) {
+/** Offers to name a clip that is already stored. */
+export function NameVideoDialog({video, onClose}: NameVideoDialogProps) {
   const {t} = useTranslation();
   const {mutate: renameVideo} = useRenameVideo();
 
   return (
     <NameDialog
-      title={title}
+      title={t('videos.add.name')}
       label={t('library.naming.name')}
       initialName={video.title}
       onSave={name =>

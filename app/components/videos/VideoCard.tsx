@@ -64,7 +64,7 @@ const createStyles = (theme: Theme) =>
   StyleSheet.create({
     card: {...createCardSurface(theme), flex: 1, overflow: 'hidden'},
     button: {flexGrow: 1},
-    poster: {aspectRatio: 4 / 3, backgroundColor: areaColors.videos.surface},
+    poster: {aspectRatio: 16 / 9, backgroundColor: areaColors.videos.surface},
     playBadge: {
       position: 'absolute',
       right: spacing.sm,

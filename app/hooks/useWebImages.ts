@@ -10,6 +10,7 @@ import {
   type ImageSearch,
   type WebImage,
 } from '../services/imageSearch/ImageSearch';
+import {assertNotAborted} from '../services/shareFile/transferProgress';
 import {useAddImage} from './useImageMutations';
 import {useOnReconnect} from './useOnReconnect';
 import {useTransfer} from './useTransfer';
@@ -61,6 +62,7 @@ export function useAddWebImage(imageSearch: ImageSearch) {
           ? cause
           : new ImageDownloadError(image, {cause});
       });
+      assertNotAborted(signal);
       return await addImage.mutateAsync({
         uri: files.getUri(path),
         name: image.name,

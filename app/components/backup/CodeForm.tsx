@@ -5,14 +5,16 @@ import {StyleSheet, View} from 'react-native';
 import {useStyles} from '../../context/ThemeContext';
 import {useToast} from '../../context/ToastContext';
 import {CODE_LENGTH, normalizeCode} from '../../domain/signIn';
-import {describeSignInError} from '../../hooks/backup/describeSignInError';
 import {useSignIn} from '../../hooks/backup/useAccountCommands';
 import type {CodeRequest} from '../../hooks/backup/useCodeRequest';
-import {spacing} from '../../styles/metrics';
+import {hasStatus} from '../../services/api/errors';
+import {spacing, touchSizes} from '../../styles/metrics';
 import type {Theme} from '../../styles/theme';
+import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {TextField} from '../TextField';
 import {SignInStep} from './SignInStep';
+import {TryLaterNotice} from './TryLaterNotice';
 
 interface CodeFormProps {
   email: string;
@@ -33,17 +35,25 @@ export function CodeForm({
   const showToast = useToast();
   const signIn = useSignIn();
   const [code, setCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [fieldError, setFieldError] = useState<string>();
+  const [serverError, setServerError] = useState<unknown>(null);
   const {remainingSeconds} = codeRequest;
 
+  const clearErrors = () => {
+    setFieldError(undefined);
+    setServerError(null);
+  };
+
   const showError = (error: unknown) =>
-    setErrorMessage(describeSignInError(t, error));
+    hasStatus(error, 401)
+      ? setFieldError(t('signIn.errors.invalidCode'))
+      : setServerError(error);
 
   const submitCode = (digits: string) => {
+    clearErrors();
     if (digits.length < CODE_LENGTH) {
-      setErrorMessage(t('signIn.errors.incompleteCode'));
+      setFieldError(t('signIn.errors.incompleteCode'));
     } else if (!signIn.isPending) {
-      setErrorMessage(undefined);
       signIn.mutate(
         {email, code: digits},
         {onSuccess: onSignedIn, onError: showError},
@@ -53,22 +63,24 @@ export function CodeForm({
 
   const changeCode = (text: string) => {
     const digits = normalizeCode(text);
+    setCode(digits);
     // Each submission uses up one of the code's five guesses.
-    if (digits !== code) {
-      setCode(digits);
-      setErrorMessage(undefined);
-      if (digits.length === CODE_LENGTH) {
-        submitCode(digits);
-      }
+    if (digits === code) {
+      return;
+    }
+    clearErrors();
+    if (digits.length === CODE_LENGTH) {
+      submitCode(digits);
     }
   };
 
-  const resendCode = () =>
+  const resendCode = () => {
+    clearErrors();
     codeRequest.requestCode(email).then(() => {
-      changeCode('');
-      setErrorMessage(undefined);
+      setCode('');
       showToast(t('signIn.code.resent'));
     }, showError);
+  };
 
   return (
     <SignInStep
@@ -78,7 +90,7 @@ export function CodeForm({
       <TextField
         label={t('signIn.code.label')}
         value={code}
-        error={errorMessage}
+        error={fieldError}
         onChangeText={changeCode}
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -88,25 +100,29 @@ export function CodeForm({
         onSubmitEditing={() => submitCode(code)}
         style={styles.code}
       />
+      {serverError !== null && <TryLaterNotice error={serverError} />}
       <Button
         label={t('signIn.code.submit')}
         isBusy={signIn.isPending}
         onPress={() => submitCode(code)}
       />
       <View>
-        <Button
-          variant="text"
-          label={
-            remainingSeconds > 0
-              ? t('signIn.code.resendCountdown', {
-                  secondCount: remainingSeconds,
-                })
-              : t('signIn.code.resend')
-          }
-          disabled={remainingSeconds > 0}
-          isBusy={codeRequest.isPending}
-          onPress={resendCode}
-        />
+        <View style={styles.resend}>
+          {remainingSeconds > 0 ? (
+            <AppText variant="label" color="secondaryText" align="center">
+              {t('signIn.code.resendCountdown', {
+                secondCount: remainingSeconds,
+              })}
+            </AppText>
+          ) : (
+            <Button
+              variant="text"
+              label={t('signIn.code.resend')}
+              isBusy={codeRequest.isPending}
+              onPress={resendCode}
+            />
+          )}
+        </View>
         <Button
           variant="text"
           label={t('signIn.code.changeEmail')}
@@ -125,4 +141,5 @@ const createStyles = ({typography}: Theme) =>
       letterSpacing: spacing.md,
       textAlign: 'center',
     },
+    resend: {minHeight: touchSizes.standard, justifyContent: 'center'},
   });

@@ -1,16 +1,17 @@
 import {yupResolver} from '@hookform/resolvers/yup';
+import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 
 import {EMAIL_PATTERN, MAX_EMAIL_LENGTH} from '../../domain/signIn';
-import {describeSignInError} from '../../hooks/backup/describeSignInError';
 import type {CodeRequest} from '../../hooks/backup/useCodeRequest';
 import {hasStatus} from '../../services/api/errors';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {FormTextField} from '../FormTextField';
 import {SignInStep} from './SignInStep';
+import {TryLaterNotice} from './TryLaterNotice';
 
 interface EmailFormProps {
   initialEmail: string;
@@ -25,6 +26,7 @@ export function EmailForm({
   onContinue,
 }: EmailFormProps) {
   const {t} = useTranslation();
+  const [serverError, setServerError] = useState<unknown>(null);
   const invalidMessage = t('signIn.errors.invalidEmail');
   const {control, handleSubmit, setError, formState} = useForm({
     defaultValues: {email: initialEmail},
@@ -41,14 +43,16 @@ export function EmailForm({
   });
 
   const submitForm = handleSubmit(async ({email}) => {
+    setServerError(null);
     try {
       await codeRequest.requestCode(email);
       onContinue(email);
     } catch (error) {
-      setError('email', {
-        type: hasStatus(error, 429) ? 'rateLimit' : 'server',
-        message: describeSignInError(t, error),
-      });
+      if (hasStatus(error, 400)) {
+        setError('email', {message: invalidMessage});
+      } else {
+        setServerError(error);
+      }
     }
   });
 
@@ -70,12 +74,13 @@ export function EmailForm({
         returnKeyType="send"
         onSubmitEditing={() => !formState.isSubmitting && submitForm()}
       />
+      {serverError !== null && <TryLaterNotice error={serverError} />}
       <Button
         label={t('signIn.email.submit')}
         isBusy={formState.isSubmitting}
         onPress={submitForm}
       />
-      {formState.errors.email?.type === 'rateLimit' && (
+      {hasStatus(serverError, 429) && (
         <Button
           variant="outline"
           label={t('signIn.email.hasCode')}

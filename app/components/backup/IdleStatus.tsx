@@ -3,10 +3,10 @@ import {faCloud} from '@fortawesome/free-solid-svg-icons/faCloud';
 import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useBackupStatus} from '../../context/BackupContext';
-import {useDialogs} from '../../context/DialogContext';
 import {
   useDateTimeFormatter,
   useNameListFormatter,
@@ -18,6 +18,7 @@ import type {AccountApi} from '../../services/api/accountApi';
 import type {Account} from '../../services/backup/backupStatus';
 import {Button} from '../Button';
 import {ButtonRow} from '../ButtonRow';
+import {ConsentDialog} from './ConsentDialog';
 import {Notice} from './Notice';
 import {StatusRow} from './StatusRow';
 
@@ -31,31 +32,27 @@ export function IdleStatus({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {confirm} = useDialogs();
   const formatDateTime = useDateTimeFormatter();
   const formatNames = useNameListFormatter();
   const enqueueJob = useEnqueueJob();
   const {lastBackupAt, skippedNames, knownRevisions} = useBackupStatus();
   const latest = useRevisions(account.accountId, api).data?.at(0);
+  const [isConsentOpen, setIsConsentOpen] = useState(false);
   const {email} = account;
+  const hasNewerBackup =
+    latest !== undefined && !knownRevisions.includes(latest.revision);
   const title =
     lastBackupAt === null
       ? t('backup.neverBackedUp')
       : t('backup.backedUp', {date: formatDateTime(lastBackupAt)});
   useStatusAnnouncement(title);
 
-  const startBackup = async () => {
-    // A change of account clears `lastBackupAt`, so each account needs its own consent.
-    const hasConsent =
-      lastBackupAt !== null ||
-      (await confirm({
-        title: t('backup.consent.title'),
-        message: t('backup.consent.message', {email}),
-        confirmLabel: t('backup.consent.confirm'),
-      }));
-    if (hasConsent) {
-      enqueueJob.mutate({type: 'backup'});
-    }
+  // A change of account clears `lastBackupAt`, so each account needs its own consent.
+  const hasConsent = lastBackupAt !== null;
+
+  const startBackup = () => {
+    setIsConsentOpen(false);
+    enqueueJob.mutate({type: 'backup'});
   };
 
   return (
@@ -80,7 +77,7 @@ export function IdleStatus({
           })}
         />
       )}
-      {latest && !knownRevisions.includes(latest.revision) && (
+      {hasNewerBackup && (
         <Notice
           icon={faMobileScreen}
           title={t('backup.otherDevice.title')}
@@ -91,16 +88,24 @@ export function IdleStatus({
       )}
       <ButtonRow>
         <Button
+          variant={hasNewerBackup ? 'outline' : 'primary'}
           label={t('backup.backUpNow')}
           isBusy={enqueueJob.isPending}
-          onPress={startBackup}
+          onPress={hasConsent ? startBackup : () => setIsConsentOpen(true)}
         />
         <Button
-          variant="outline"
+          variant={hasNewerBackup ? 'primary' : 'outline'}
           label={t('backup.restore')}
           onPress={() => navigation.navigate('Restore')}
         />
       </ButtonRow>
+      {isConsentOpen && (
+        <ConsentDialog
+          email={email}
+          onConfirm={startBackup}
+          onClose={() => setIsConsentOpen(false)}
+        />
+      )}
     </>
   );
 }

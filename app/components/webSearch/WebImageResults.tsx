@@ -56,7 +56,7 @@ export function WebImageResults({
   if (query === '') {
     return (
       <EmptyState
-        imageIds={['photo-meerkats', 'trumpet', 'sunflower']}
+        imageIds={['hedgehog', 'trumpet', 'sunflower']}
         title={t('webSearch.intro.title')}
         message={t('webSearch.intro.message')}
       />

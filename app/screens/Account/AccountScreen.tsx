@@ -1,10 +1,11 @@
+import {faCloud} from '@fortawesome/free-solid-svg-icons/faCloud';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
-import {BackupPrivacyCard} from '../../components/backup/BackupPrivacyCard';
+import {BackupFacts} from '../../components/backup/BackupFacts';
 import {SignInPrompt} from '../../components/backup/SignInPrompt';
 import {StatusRow} from '../../components/backup/StatusRow';
 import {Button} from '../../components/Button';
@@ -78,7 +79,9 @@ export function AccountScreen() {
           onPress={confirmSignOut}
         />
       </Card>
-      <BackupPrivacyCard />
+      <SectionCard icon={faCloud} title={t('account.backups')}>
+        <BackupFacts />
+      </SectionCard>
       <SectionCard icon={faTrash} title={t('account.deletion.action')}>
         <AppText variant="label" color="secondaryText">
           {t(

@@ -133,11 +133,16 @@ export function createBackupManager(
         api?.deleteSession().catch(() => undefined);
       }),
 
-    /** Stays signed in unless the server confirms the deletion. */
+    /** Keeps the session and the queued job unless the server confirms the deletion. */
     deleteAccount: () =>
       runExclusive(async () => {
-        await discardJob();
-        await requireApi().deleteAccount();
+        await runner.stopJob();
+        try {
+          await requireApi().deleteAccount();
+        } catch (error) {
+          await resumeQueuedJob();
+          throw error;
+        }
         await removeSession();
         await selectAccount(null);
       }),

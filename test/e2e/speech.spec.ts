@@ -95,6 +95,20 @@ test.describe('with speech', () => {
   });
 });
 
+test('dragging the low threshold to its end pushes the high one along', async ({
+  page,
+}) => {
+  await openTool(page, 'Volume chart');
+  const slider = page.getByRole('slider', {name: 'Too quiet below'});
+
+  await slider.dragTo(page.getByRole('button', {name: 'Lock the zones'}), {
+    steps: 5,
+  });
+
+  await expect(page.getByText('−10 dB')).toBeVisible();
+  await expect(page.getByText('−5 dB')).toBeVisible();
+});
+
 test('the tap pad reads the interval between touches', async ({page}) => {
   await openTool(page, 'Tempo match');
   const pad = page.getByRole('button', {name: 'Tap pad'});

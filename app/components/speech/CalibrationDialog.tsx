@@ -29,10 +29,7 @@ export function CalibrationDialog({
       title={t('speech.volume.calibration.title')}
       ignoresScrimPress={isListening}
       onClose={onClose}>
-      <Picture
-        imageId={isListening ? 'ear' : 'microphone'}
-        style={styles.picture}
-      />
+      <Picture imageId="microphone" style={styles.picture} />
       <AppText align="center">
         {t(
           `speech.volume.calibration.${isListening ? 'keepTalking' : 'instructions'}`,

@@ -14,8 +14,6 @@ export const zoneLooks = {
   tooQuiet: {imageId: 'mouse', color: 'accent'},
 } as const;
 
-const LISTENING_LOOK = {imageId: 'ear', color: 'secondaryText'} as const;
-
 /** From this shorter window edge, as on a tablet, the labels are larger. */
 const LARGE_WINDOW_EDGE = 600;
 
@@ -33,13 +31,14 @@ export function ZoneCard({zone, currentZone}: ZoneCardProps) {
   const standardVariant = isMiddle ? 'title' : 'subtitle';
   const isListening = isMiddle && currentZone === null;
   const isCurrent = zone === currentZone;
-  const isEmphasized = isCurrent || isListening;
-  const {imageId, color} = isListening ? LISTENING_LOOK : zoneLooks[zone];
+  const isStatus = isCurrent || isListening;
+  const {imageId} = zoneLooks[zone];
+  const color = isListening ? 'secondaryText' : zoneLooks[zone].color;
 
   const pictureStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isEmphasized ? 1 : 0.6, {duration: TRANSITION_MS}),
+    opacity: withTiming(isCurrent ? 1 : 0.6, {duration: TRANSITION_MS}),
     transform: [
-      {scale: withTiming(isEmphasized ? 1 : 0.75, {duration: TRANSITION_MS})},
+      {scale: withTiming(isCurrent ? 1 : 0.75, {duration: TRANSITION_MS})},
     ],
   }));
 
@@ -62,8 +61,8 @@ export function ZoneCard({zone, currentZone}: ZoneCardProps) {
           <Picture imageId={imageId} style={styles.picture} />
         </Animated.View>
         <AppText
-          role={isEmphasized ? 'status' : undefined}
-          aria-hidden={!isEmphasized}
+          role={isStatus ? 'status' : undefined}
+          aria-hidden={!isStatus}
           variant={
             Math.min(width, height) >= LARGE_WINDOW_EDGE
               ? 'heading'

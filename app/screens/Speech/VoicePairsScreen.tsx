@@ -46,7 +46,7 @@ export function VoicePairsScreen() {
             </View>
           ) : (
             <EmptyState
-              imageIds={['microphone', 'parrot', 'ear']}
+              imageIds={['microphone', 'parrot', 'speaker']}
               title={t('speech.pairs.emptyTitle')}
               message={t('speech.pairs.emptyMessage')}>
               <Button

@@ -48,16 +48,12 @@ function consumeParameter(name: string): string | null {
 
 /**
  * Applies the parameters of the preview's URL:
- * - `serverUrl` replaces the server's address.
  * - `scenario=a,b` runs those scenarios in order. Each file in this directory contributes its
  *   own through `export const scenarios`.
  * - `preferences` is a JSON object to merge into the stored preferences.
  */
 export async function prepareScenario(services: Services): Promise<Services> {
-  const serverUrl = new URLSearchParams(window.location.search).get(
-    'serverUrl',
-  );
-  let preparedServices = serverUrl ? {...services, serverUrl} : services;
+  let preparedServices = services;
 
   for (const name of consumeParameter('scenario')?.split(',') ?? []) {
     const replacements = await getScenario(name)(preparedServices);

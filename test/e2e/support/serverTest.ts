@@ -17,7 +17,7 @@ export const test = previewTest.extend<
     {scope: 'worker', auto: true, timeout: BUILD_TIMEOUT_MS},
   ],
 
-  server: async ({baseURL = ''}, provide) => {
+  server: async ({baseURL}, provide) => {
     const server = await startRustServer({env: {CORS_ORIGINS: baseURL}});
     await provide(server);
     await server.close();

@@ -11,7 +11,7 @@ import {test} from './support/previewTest';
 
 const STEP_NAMES = [
   'Wake up',
-  'Toilet',
+  'Sit on toilet',
   'Brush teeth',
   'Get dressed',
   'Breakfast',

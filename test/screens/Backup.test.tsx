@@ -53,8 +53,13 @@ async function backUpScheduleElsewhere() {
   return otherDevice;
 }
 
-const findText = (text: string | RegExp) =>
-  screen.findByText(text, {}, {timeout: 10_000});
+/** Waits for `text` across several requests, then lets the requests that it starts render. */
+async function findText(text: string | RegExp) {
+  const element = await screen.findByText(text, {}, {timeout: 10_000});
+  await flushUpdates();
+  return element;
+}
+
 const setOnline = (isOnline: boolean) =>
   act(async () => library.services.network.setOnline(isOnline));
 
@@ -173,7 +178,6 @@ describe('the notice of another device', () => {
   test('appears while Settings is open', async () => {
     await openSettings();
     await findText('No backup from this device yet');
-    await flushUpdates();
 
     await act(backUpScheduleElsewhere);
 
@@ -185,7 +189,6 @@ describe('the notice of another device', () => {
   test("does not appear for this device's own backup", async () => {
     await startFirstBackup();
     await findText(/^Backed up/);
-    await flushUpdates();
 
     expect(screen.queryByText('Another device has a newer backup')).toBeNull();
   });

@@ -180,6 +180,21 @@ captureScreen('restore-unreachable', withServer, async (page, server) => {
   await waitForText(page, 'Your backups cannot be reached');
 });
 
+captureScreen('restore-newer-version', withServer, async (page, server) => {
+  const device = await server.addDevice();
+  const manifest = {...(await device.readManifest()), schemaVersion: 2};
+  await device.manager.getStatus().account?.api?.putManifest(manifest, null);
+  await openRestore(page, server);
+  await waitForText(page, 'Please update the app');
+});
+
+captureScreen('restore-running', withBackups, async (page, server) => {
+  server.faults.add({path: MEDIA_PATH, skipCount: 2, holdUntil: NEVER});
+  await openRestore(page, server);
+  await clickControl(page, 'Restore to this device');
+  await waitForText(page, 'Received 2 of');
+});
+
 captureScreen('restore-done', withBackups, async (page, server) => {
   await openRestore(page, server);
   await clickControl(page, 'Restore to this device');
@@ -202,6 +217,14 @@ captureScreen(
     await waitForText(page, 'Signed in on this device');
   },
 );
+
+captureScreen('account-session-ended', withServer, async (page, server) => {
+  await signIn(page, server, EMAIL);
+  server.endAllSessions();
+  await waitForText(page, 'Please sign in again');
+  await clickControl(page, 'Account');
+  await waitForText(page, 'Sign in again to delete this account');
+});
 
 captureScreen('account-delete', withServer, async (page, server) => {
   await signIn(page, server, EMAIL);

@@ -28,14 +28,14 @@ export function useVideoPlayback(
     }
   };
 
-  const restart = () => {
-    seekTo(0);
+  const playFrom = (targetSec: number) => {
+    seekTo(targetSec);
     setStatus('playing');
   };
 
   const togglePlaying = () => {
     if (status === 'ended') {
-      restart();
+      playFrom(0);
     } else {
       setStatus(status === 'playing' ? 'paused' : 'playing');
     }
@@ -46,7 +46,7 @@ export function useVideoPlayback(
     positionSec:
       status === 'ended' ? durationSec : Math.min(positionSec, durationSec),
     seekTo,
-    restart,
+    playFrom,
     togglePlaying,
     onProgress: setPositionSec,
     onEnd: () => setStatus('ended'),

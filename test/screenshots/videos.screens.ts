@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {clickButtons, clickControl, waitForText} from '../e2e/support/controls';
+import {importVideo, skipToEnd} from '../e2e/support/videos';
 import {captureScreen} from './support/captureScreen';
 
 const ownVideos = {scenario: 'videosOwn'};
@@ -42,4 +43,29 @@ captureScreen('videos-delete', ownVideos, page =>
 captureScreen('video-player-failed', ownVideos, async page => {
   await openVideos(page, 'Play Feeding Biscuit');
   await waitForText(page, 'This video cannot be played');
+});
+
+captureScreen('video-player', {variants: 'all'}, async page => {
+  await openVideos(page, 'Play Raising my hand');
+  await waitForText(page, '0:02');
+  await clickControl(page, 'Pause');
+});
+
+captureScreen('video-player-ended', {}, async page => {
+  await openVideos(page, 'Play Raising my hand');
+  await skipToEnd(page);
+  await waitForText(page, 'Watch again');
+});
+
+captureScreen('videos-name', {}, async page => {
+  await openVideos(page);
+  await importVideo(page);
+  await waitForText(page, 'Name this video');
+});
+
+captureScreen('video-player-own', {variants: 'all'}, async page => {
+  await openVideos(page);
+  await importVideo(page);
+  await clickButtons(page, 'Save', 'Play My video');
+  await waitForText(page, '0:02');
 });

@@ -34,7 +34,7 @@ export function PlaybackControls({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const acceptTap = useTapGuard();
-  const {status, positionSec, seekTo, restart, togglePlaying} = playback;
+  const {status, positionSec, seekTo, playFrom, togglePlaying} = playback;
   const {icon, labelKey} = mainActions[status];
 
   return (
@@ -63,7 +63,7 @@ export function PlaybackControls({
           size={touchSizes.learner}
           icon={faBackwardStep}
           label={t('videos.player.restart')}
-          onPress={restart}
+          onPress={() => playFrom(0)}
         />
         <Button
           isLarge

@@ -39,7 +39,7 @@ export function VideoCard({video}: {video: VideoEntry}) {
             style={StyleSheet.absoluteFill}
           />
           <View style={styles.playBadge}>
-            <Icon icon={faPlay} size={13} color="onFill" />
+            <Icon icon={faPlay} size={11} color="onFill" />
           </View>
         </View>
         <View style={[styles.details, !isBundled && styles.detailsBesideMenu]}>
@@ -67,10 +67,10 @@ const createStyles = (theme: Theme) =>
     poster: {aspectRatio: 16 / 9, backgroundColor: areaColors.videos.surface},
     playBadge: {
       position: 'absolute',
-      right: spacing.sm,
-      bottom: spacing.sm,
-      width: 32,
-      height: 32,
+      right: 6,
+      bottom: 6,
+      width: 26,
+      height: 26,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.round,

@@ -10,10 +10,9 @@ import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {useNarration} from '../../hooks/useNarration';
 import {useVideoPlayback} from '../../hooks/useVideoPlayback';
 import type {VideoPlayerHandle} from '../../services/video/VideoPlayerProps';
-import {radii, spacing} from '../../styles/metrics';
-import {createCardSurface} from '../../styles/surfaces';
+import {MAX_CONTENT_WIDTH, radii, spacing} from '../../styles/metrics';
 import type {Theme} from '../../styles/theme';
-import {AppText} from '../AppText';
+import {CueList} from './CueList';
 import {PlaybackControls} from './PlaybackControls';
 import {VideoOptions} from './VideoOptions';
 
@@ -25,7 +24,7 @@ interface VideoStageProps {
   onError: () => void;
 }
 
-/** A playing clip with its caption and controls. */
+/** A playing clip with its steps and controls. */
 export function VideoStage({video, onError}: VideoStageProps) {
   const {t} = useTranslation();
   const {VideoPlayer} = useServices();
@@ -47,47 +46,37 @@ export function VideoStage({video, onError}: VideoStageProps) {
     }
   }, [speaksCues, isPlaying, cue, playNarration, stopNarration]);
 
-  const caption = video.isBundled && (
-    <View style={[styles.caption, isLandscape && styles.landscapeCaption]}>
-      <AppText
-        variant={isLandscape ? 'subtitle' : 'title'}
-        weight="semibold"
-        align="center"
-        numberOfLines={3}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.4}>
-        {cue?.text}
-      </AppText>
-    </View>
-  );
+  const hasCues = video.cues.length > 0;
+  const showsCues = hasCues && !isLandscape;
 
   return (
     <View style={[styles.stage, isLandscape && styles.landscapeStage]}>
-      <View style={styles.videoArea}>
-        <View style={[styles.card, !video.isBundled && styles.fill]}>
-          <VideoPlayer
-            ref={player}
-            source={video.source}
-            isPlaying={isPlaying}
-            isLooping={loopVideos}
-            accessibilityLabel={
-              video.isBundled
-                ? t('videos.player.animationLabel', {title: video.title})
-                : video.title
-            }
-            onProgress={playback.onProgress}
-            onEnd={playback.onEnd}
-            onError={onError}
-            style={video.isBundled ? styles.bundledVideo : styles.ownVideo}
-          />
-          {!isLandscape && caption}
-        </View>
-      </View>
+      <VideoPlayer
+        ref={player}
+        source={video.source}
+        isPlaying={isPlaying}
+        isLooping={loopVideos}
+        accessibilityLabel={
+          video.isBundled
+            ? t('videos.player.animationLabel', {title: video.title})
+            : video.title
+        }
+        onProgress={playback.onProgress}
+        onEnd={playback.onEnd}
+        onError={onError}
+        style={[styles.video, showsCues ? styles.videoAboveCues : styles.fill]}
+      />
+      {showsCues && (
+        <CueList
+          cues={video.cues}
+          currentCue={cue}
+          onSelect={({startSec}) => playback.playFrom(startSec)}
+        />
+      )}
       <View style={[styles.controls, isLandscape && styles.landscapeControls]}>
-        {isLandscape && caption}
         <PlaybackControls playback={playback} durationSec={video.durationSec} />
         <VideoOptions
-          hasCues={video.cues.length > 0}
+          hasCues={hasCues}
           speaksCues={speaksCues}
           onChangeSpeaksCues={setSpeaksCues}
         />
@@ -96,31 +85,29 @@ export function VideoStage({video, onError}: VideoStageProps) {
   );
 }
 
-const createStyles = (theme: Theme) =>
+const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     stage: {flex: 1, gap: spacing.sm},
     landscapeStage: {flexDirection: 'row', gap: spacing.lg},
-    videoArea: {flex: 1, justifyContent: 'center'},
-    card: {
-      ...createCardSurface(theme),
-      flexShrink: 1,
+    video: {
       overflow: 'hidden',
-      borderRadius: radii.dialog,
+      borderRadius: radii.card,
+      backgroundColor: LETTERBOX_COLOR,
     },
-    fill: {flex: 1},
-    bundledVideo: {
+    videoAboveCues: {
       width: '100%',
       aspectRatio: BUNDLED_ASPECT_RATIO,
-      flexShrink: 1,
+      marginBottom: spacing.xs,
+      borderWidth: 1,
+      borderColor: colors.divider,
+      backgroundColor: colors.divider,
     },
-    ownVideo: {flex: 1, backgroundColor: LETTERBOX_COLOR},
-    // Captions differ in length; a constant height keeps the video still.
-    caption: {
-      height: 124,
-      justifyContent: 'center',
-      paddingHorizontal: spacing.lg,
+    fill: {flex: 1},
+    controls: {
+      width: '100%',
+      maxWidth: MAX_CONTENT_WIDTH,
+      alignSelf: 'center',
+      gap: spacing.sm,
     },
-    landscapeCaption: {height: 84, flexShrink: 1, paddingHorizontal: 0},
-    controls: {gap: spacing.md},
-    landscapeControls: {width: 250, justifyContent: 'center', gap: spacing.sm},
+    landscapeControls: {width: 220},
   });

@@ -1,5 +1,10 @@
 import {useEffect, useRef} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewInstance,
+} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {useStyles} from '../../context/ThemeContext';
@@ -19,7 +24,7 @@ interface CueListProps {
 export function CueList({cues, currentCue, onSelect}: CueListProps) {
   const styles = useStyles(createStyles);
   const isMotionReduced = useReducedMotion();
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollViewInstance>(null);
   const offsetsByCue = useRef(new Map<Cue | undefined, number>());
 
   useEffect(() => {

@@ -1,18 +1,13 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {useStyles} from '../context/ThemeContext';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useKeyboardLayout} from '../hooks/useKeyboardLayout';
 import {radii, spacing, touchSizes} from '../styles/metrics';
 import {SCRIM_COLOR} from '../styles/palettes';
 import type {Theme} from '../styles/theme';
@@ -41,6 +36,7 @@ export function Dialog({
 }: DialogProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const {isKeyboardVisible, isHeightLimited} = useKeyboardLayout();
   useAnnouncement(title);
 
   return (
@@ -52,39 +48,43 @@ export function Dialog({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-          <SafeAreaView style={styles.safeArea}>
-            <View
-              role="dialog"
-              aria-modal
-              aria-label={title}
-              style={styles.dialog}>
-              <View style={styles.header}>
-                <AppText
-                  role="heading"
-                  variant="subtitle"
-                  align="center"
-                  numberOfLines={3}
-                  maxFontSizeMultiplier={1.5}
-                  style={styles.title}>
-                  {title}
-                </AppText>
-                <IconButton
-                  icon={faXmark}
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
-              </View>
-              <ScrollView
-                bounces={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
-              {footer && <View style={styles.footer}>{footer}</View>}
+
+        <SafeAreaView
+          edges={isKeyboardVisible ? ['top', 'left', 'right'] : undefined}
+          style={[styles.safeArea, isHeightLimited && styles.compactSafeArea]}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={styles.dialog}>
+            <View style={styles.header}>
+              <AppText
+                role="heading"
+                variant="subtitle"
+                align="center"
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.5}
+                style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton
+                icon={faXmark}
+                label={t('common.close')}
+                onPress={onClose}
+              />
             </View>
-          </SafeAreaView>
-        </KeyboardAvoidingView>
+            <ScrollView
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}>
+              {children}
+              {isHeightLimited && footer}
+            </ScrollView>
+            {footer && !isHeightLimited && (
+              <View style={styles.footer}>{footer}</View>
+            )}
+          </View>
+        </SafeAreaView>
       </FadeInView>
     </Overlay>
   );
@@ -93,7 +93,7 @@ export function Dialog({
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     scrim: {flex: 1, backgroundColor: SCRIM_COLOR},
-    keyboardArea: {flex: 1, pointerEvents: 'box-none'},
+
     safeArea: {
       flex: 1,
       alignItems: 'center',
@@ -101,6 +101,7 @@ const createStyles = ({colors}: Theme) =>
       padding: spacing.lg,
       pointerEvents: 'box-none',
     },
+    compactSafeArea: {paddingVertical: 0},
     dialog: {
       width: '100%',
       maxWidth: 440,

@@ -36,11 +36,13 @@ export function Header({
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const [trailingWidth, setTrailingWidth] = useState(0);
+  // Equal sides center the title. A long title takes room from the leading side first.
+  const sideWidth = Math.max(touchSizes.standard, trailingWidth);
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
       <View style={styles.row}>
-        <View style={styles.side}>
+        <View style={[styles.side, styles.leading, {flexBasis: sideWidth}]}>
           {leading !== 'none' && (
             <IconButton
               variant="header"
@@ -61,13 +63,8 @@ export function Header({
           style={styles.title}>
           {title}
         </AppText>
-        {/* The sides share the free width equally, so the title is centered where it fits. */}
-        <View
-          style={[
-            styles.side,
-            styles.trailing,
-            trailingWidth > touchSizes.standard && {minWidth: trailingWidth},
-          ]}>
+
+        <View style={[styles.side, styles.trailing, {flexBasis: sideWidth}]}>
           <View
             onLayout={event => setTrailingWidth(event.nativeEvent.layout.width)}
             style={styles.actions}>
@@ -116,10 +113,11 @@ const createStyles = ({colors}: Theme) =>
     },
     side: {
       flexGrow: 1,
-      flexBasis: 0,
+
       minWidth: touchSizes.standard,
       height: touchSizes.standard,
     },
+    leading: {flexShrink: 1000},
     trailing: {flexDirection: 'row', justifyContent: 'flex-end'},
     actions: {flexDirection: 'row', alignItems: 'center'},
     title: {flexShrink: 1},

@@ -9,12 +9,12 @@ export function LoadingState() {
   const {colors} = useTheme();
 
   return (
-    <View style={styles.container}>
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        size="large"
-        color={colors.accent}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.container}>
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
     </View>
   );
 }

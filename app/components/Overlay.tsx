@@ -6,7 +6,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 
 import {createRequiredContext} from '../context/createRequiredContext';
 import {useServices} from '../context/ServicesContext';
@@ -46,16 +46,25 @@ export function Overlay({onClose, children}: OverlayProps) {
 interface OverlayHostProps {
   /** False while another screen covers this host, which then ignores Android Back. */
   isActive?: boolean;
+  onOpenChange?: (isOpen: boolean) => void;
   children: ReactNode;
 }
 
-export function OverlayHost({isActive = true, children}: OverlayHostProps) {
+export function OverlayHost({
+  isActive = true,
+  onOpenChange,
+  children,
+}: OverlayHostProps) {
   const {backButton} = useServices();
   const [layersByKey, setLayersByKey] = useState(
     new Map<string, OverlayProps>(),
   );
   const layers = [...layersByKey];
   const topLayer = layers.at(-1)?.[1];
+
+  const isOpen = layers.length > 0;
+
+  useEffect(() => onOpenChange?.(isOpen), [onOpenChange, isOpen]);
 
   const setLayer = useCallback<SetLayer>((key, layer) => {
     setLayersByKey(previous => {
@@ -80,24 +89,30 @@ export function OverlayHost({isActive = true, children}: OverlayHostProps) {
 
   return (
     <OverlayContext value={setLayer}>
-      <View
-        collapsable={false}
-        aria-hidden={layers.length > 0}
-        style={styles.content}>
+      <View collapsable={false} aria-hidden={isOpen} style={styles.content}>
         {children}
       </View>
-      {layers.map(([key, layer]) => (
-        <View
-          key={key}
-          collapsable={false}
-          aria-hidden={layer !== topLayer}
-          onAccessibilityEscape={layer.onClose}
-          style={StyleSheet.absoluteFill}>
-          {layer.children}
+      {/* Always mounted, because it only learns of a keyboard that appears after it. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <View style={styles.layers}>
+          {layers.map(([key, layer]) => (
+            <View
+              key={key}
+              collapsable={false}
+              aria-hidden={layer !== topLayer}
+              onAccessibilityEscape={layer.onClose}
+              style={StyleSheet.absoluteFill}>
+              {layer.children}
+            </View>
+          ))}
         </View>
-      ))}
+      </KeyboardAvoidingView>
     </OverlayContext>
   );
 }
 
-const styles = StyleSheet.create({content: {flex: 1}});
+const styles = StyleSheet.create({
+  content: {flex: 1},
+  keyboardArea: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
+  layers: {flex: 1, pointerEvents: 'box-none'},
+});

@@ -49,6 +49,9 @@ export function PermissionGate({
   return status === 'granted' ? (
     children
   ) : (
-    <PermissionExplanation name={name} />
+    <>
+      <PermissionExplanation name={name} />
+      {deniedFooter}
+    </>
   );
 }

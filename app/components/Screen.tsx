@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {useStyles} from '../context/ThemeContext';
+import {useKeyboardLayout} from '../hooks/useKeyboardLayout';
 import {MAX_CONTENT_WIDTH, spacing} from '../styles/metrics';
 import type {Theme} from '../styles/theme';
 import {Header, type HeaderProps} from './Header';
@@ -30,13 +31,18 @@ export function Screen({
   ...headerProps
 }: ScreenProps) {
   const styles = useStyles(createStyles);
+  const {isKeyboardVisible, isHeightLimited} = useKeyboardLayout();
 
   return (
     <View style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.bare}>
         <Header {...headerProps} />
         <SafeAreaView
-          edges={hasTabBar ? ['left', 'right'] : ['left', 'right', 'bottom']}
+          edges={
+            hasTabBar || isKeyboardVisible
+              ? ['left', 'right']
+              : ['left', 'right', 'bottom']
+          }
           style={styles.bare}>
           {layout === 'scroll' ? (
             <ScrollView
@@ -48,7 +54,7 @@ export function Screen({
             <View style={styles[layout]}>{children}</View>
           )}
           {footer && (
-            <View style={styles.footerBar}>
+            <View style={[styles.footerBar, isHeightLimited && styles.hidden]}>
               <View style={[columnStyles.column, styles.footer]}>{footer}</View>
             </View>
           )}
@@ -81,6 +87,7 @@ const createStyles = ({colors}: Theme) =>
       paddingVertical: spacing.md,
       gap: spacing.md,
     },
+    hidden: {display: 'none'},
     footerBar: {borderTopWidth: 1, borderTopColor: colors.divider},
     footer: {
       paddingHorizontal: spacing.lg,

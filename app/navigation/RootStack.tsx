@@ -21,7 +21,8 @@ import {speechScreens} from './speechScreens';
 
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Home',
-  screenOptions: {headerShown: false},
+  // iOS 26 would otherwise go back on any swipe to the right, which turns a player's page.
+  screenOptions: {headerShown: false, fullScreenGestureEnabled: false},
   screenLayout: ({children}) => <ScreenLayout>{children}</ScreenLayout>,
   screens: {
     Home: HomeScreen,

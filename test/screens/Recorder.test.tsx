@@ -8,6 +8,7 @@ import {
   passTapInterval,
   pressControl,
 } from '../support/renderApp';
+import {seedRecording} from '../support/seedRecords';
 
 const schedule = {
   id: 'bedtime',
@@ -140,4 +141,27 @@ test('the recorder appears once the microphone is allowed in Settings', async ()
   await act(() => services.appState.setForeground(true));
 
   expect(await screen.findByRole('button', {name: 'Record'})).toBeOnTheScreen();
+});
+
+test('an existing recording can be played with the microphone denied', async () => {
+  const services = createFakeServices();
+  services.permissions.statuses.microphone = 'denied';
+  const recording = await seedRecording(services);
+  await openEditor(
+    {...schedule, entries: [{text: 'Bath', audioId: recording.id}]},
+    services,
+  );
+  await pressControl('Listen to or change the voice for Bath');
+
+  await pressControl('Play');
+
+  expect(services.audioPlayer.playedSources).toEqual([recording.uri]);
+});
+
+test('the edge swipe is off while the recorder is open', async () => {
+  await openRecorder();
+
+  const nativeScreens = screen.root.queryAll(node => node.type === 'RNSScreen');
+
+  expect(nativeScreens.at(-1).props.gestureEnabled).toBe(false);
 });

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {timerSoundSources} from '../../app/constants/timerSounds';
 import {palettes} from '../../app/styles/palettes';
@@ -61,4 +61,14 @@ test('the speech sample uses the chosen voice', async () => {
   await pressControl('Hear a sample');
 
   expect(services.speech.utterances).toMatchObject([{voiceId: 'voice-daniel'}]);
+});
+
+test("a screen reader's change of the speech speed is kept", async () => {
+  const services = await renderApp();
+  await openSettings();
+
+  await fireEvent(screen.getByLabelText('Speed'), 'valueChange', 60);
+  await pressControl('Hear a sample');
+
+  expect(services.speech.utterances).toMatchObject([{rate: 0.6}]);
 });

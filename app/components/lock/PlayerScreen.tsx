@@ -1,8 +1,7 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {usePreventRemove} from '@react-navigation/native';
 
 import {useLock} from '../../context/LockContext';
-import {useIsLinkedActivity} from '../../hooks/useIsLinkedActivity';
+import {useIsBackLocked} from '../../hooks/useIsLinkedActivity';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {Screen, type ScreenProps} from '../Screen';
 import {LockButton} from './LockButton';
@@ -16,17 +15,11 @@ export function PlayerScreen({
   trailing,
   ...screenProps
 }: Omit<ScreenProps, 'hasTabBar' | 'leading'>) {
-  const navigation = useNavigation();
   const {isLocked} = useLock();
-  const isLinked = useIsLinkedActivity();
-  const isBackBlocked = isLocked && !isLinked;
+  const isBackBlocked = useIsBackLocked();
 
   useKeepAwake();
   usePreventRemove(isBackBlocked, () => {});
-  useEffect(
-    () => navigation.setOptions({gestureEnabled: !isBackBlocked}),
-    [navigation, isBackBlocked],
-  );
 
   return (
     <Screen

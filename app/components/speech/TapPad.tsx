@@ -102,7 +102,7 @@ const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     pad: {
       flex: 1,
-      minHeight: 140,
+
       alignItems: 'center',
       justifyContent: 'center',
       gap: 2,

@@ -24,7 +24,7 @@ import {TapPad} from './TapPad';
 import {ToolLayout} from './ToolLayout';
 
 const DEFAULT_IMAGE_ID = 'drum';
-const MIN_DISPLAY_HEIGHT = 340;
+const MIN_DISPLAY_HEIGHT = 348;
 
 export function TempoMatch({savedSettings}: {savedSettings: TempoSettings}) {
   const {t} = useTranslation();

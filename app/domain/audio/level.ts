@@ -34,3 +34,17 @@ export function joinSamples(buffers: Float32Array[]): Float32Array {
   }
   return joined;
 }
+
+const TARGET_PEAK = 0.9;
+/** 24 dB. More would turn a nearly silent room into loud noise. */
+const MAX_GAIN = 16;
+
+/** Returns `samples` scaled so that their peak is just under full scale. */
+export function normalizePeak(samples: Float32Array): Float32Array {
+  let peak = 0;
+  for (let index = 0; index < samples.length; index++) {
+    peak = Math.max(peak, Math.abs(samples[index]));
+  }
+  const gain = Math.min(TARGET_PEAK / peak, MAX_GAIN);
+  return samples.map(sample => sample * gain);
+}

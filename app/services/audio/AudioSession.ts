@@ -43,6 +43,13 @@ export class AudioSession {
     return this.enqueue(() => {});
   }
 
+  /** Ends the current stream with an error, because iOS has no output while it records. */
+  interruptCapture(): void {
+    this.interruptStream?.(
+      new Error('Playback interrupted the microphone stream'),
+    );
+  }
+
   /** Does nothing during a stream, which restores the mode when it stops. */
   restorePlaybackMode(): void {
     this.enqueue(async () => {

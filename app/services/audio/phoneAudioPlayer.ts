@@ -20,6 +20,7 @@ export function createPhoneAudioPlayer(
   let player: NativePlayer | null = null;
 
   async function startPlayer(source: MediaSource, playback: Playback) {
+    session.interruptCapture();
     await session.waitUntilIdle();
     if (!playback.isActive()) {
       return;
@@ -48,6 +49,8 @@ export function createPhoneAudioPlayer(
 
     stop() {
       player?.pause();
+      // iOS resumes every registered player that backgrounding interrupted, even a paused one.
+      player?.remove();
       tracker.endPlayback('stopped');
     },
 

@@ -1,6 +1,7 @@
 import {
   joinSamples,
   measureLevelDb,
+  normalizePeak,
   SILENCE_DB,
 } from '../../../app/domain/audio/level';
 
@@ -20,4 +21,12 @@ test('joins buffers in order', () => {
   const joined = joinSamples([Float32Array.of(1, 2), Float32Array.of(3)]);
 
   expect([...joined]).toEqual([1, 2, 3]);
+});
+
+test('a quiet recording is raised to just under full scale', () => {
+  expect(normalizePeak(Float32Array.of(0.05, -0.1))[1]).toBeCloseTo(-0.9);
+});
+
+test('near silence is raised by no more than 24 dB', () => {
+  expect(normalizePeak(Float32Array.of(0.001))[0]).toBeCloseTo(0.016);
 });

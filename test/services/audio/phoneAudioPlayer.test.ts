@@ -3,6 +3,7 @@ import {AudioSession} from '../../../app/services/audio/AudioSession';
 import {createPhoneAudioPlayer} from '../../../app/services/audio/phoneAudioPlayer';
 
 jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(),
   createAudioPlayer: jest.fn(() => ({
     addListener: jest.fn(),
     play: jest.fn(),
@@ -103,4 +104,23 @@ test('plays the click from its start', async () => {
 
   expect(getNativePlayer(CLICK_SOURCE).seekTo).toHaveBeenCalledWith(0);
   expect(getNativePlayer(CLICK_SOURCE).play).toHaveBeenCalled();
+});
+
+test('unregisters a stopped player, so that iOS does not resume it', async () => {
+  const {player} = await startFirstSound();
+
+  player.stop();
+
+  expect(getNativePlayer('first.wav').remove).toHaveBeenCalled();
+});
+
+test('interrupts the microphone, which leaves iOS without output', async () => {
+  const session = new AudioSession();
+  const onError = jest.fn();
+  session.startStream(async () => () => {}, {onBuffer: jest.fn(), onError});
+
+  createPhoneAudioPlayer(session, CLICK_SOURCE).play('chime.wav');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(onError).toHaveBeenCalledTimes(1);
 });

@@ -78,7 +78,7 @@ describe('Back up now', () => {
     await pressControl('Back up now');
     expect(
       screen.getByText(
-        /pictures, recordings and videos are stored on the server/,
+        /stored on the server, with its pictures, recordings and videos/,
       ),
     ).toBeOnTheScreen();
     await pressControl('Cancel');

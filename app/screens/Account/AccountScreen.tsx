@@ -65,8 +65,8 @@ export function AccountScreen() {
         {hasSession ? (
           <StatusRow
             icon={faUser}
-            title={email}
-            message={t('account.signedIn')}
+            title={t('account.signedIn')}
+            message={email}
           />
         ) : (
           <SignInPrompt email={email} />

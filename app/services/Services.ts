@@ -8,7 +8,6 @@ import type {
   BackButton,
   Clock,
   Haptics,
-  Hashing,
   Ids,
   KeepAwake,
   Locale,
@@ -33,7 +32,6 @@ export interface Services {
   serverUrl: string | null;
   clock: Clock;
   ids: Ids;
-  hashing: Hashing;
 
   sqlite: Sqlite;
   preferences: KeyValueStore;

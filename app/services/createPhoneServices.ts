@@ -14,7 +14,6 @@ import {
   phoneBackButton,
   phoneClock,
   phoneHaptics,
-  phoneHashing,
   phoneIds,
   phoneKeepAwake,
   phoneLocale,
@@ -55,7 +54,6 @@ export function createPhoneServices(): Services {
     ),
     clock: phoneClock,
     ids: phoneIds,
-    hashing: phoneHashing,
 
     sqlite: phoneSqlite,
     preferences: AsyncStorage,

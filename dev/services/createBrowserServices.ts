@@ -34,7 +34,6 @@ export async function createBrowserServices(): Promise<Services> {
     ...createServerServices(serverUrl, createFetchTransfers(files, fetch)),
     clock: device.phoneClock,
     ids: device.phoneIds,
-    hashing: device.phoneHashing,
 
     sqlite: phoneSqlite,
     preferences: AsyncStorage,

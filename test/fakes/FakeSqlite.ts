@@ -34,8 +34,7 @@ export class FakeSqlite implements Sqlite {
       },
       run: async (sql, params = []) => {
         this.assertSpaceFor(sql);
-        const {changes} = database.prepare(sql).run(...params);
-        return {changeCount: Number(changes)};
+        database.prepare(sql).run(...params);
       },
       getAll: async <Row>(sql: string, params: SqlValue[] = []) => {
         const rows = database.prepare(sql).all(...params);

@@ -1,4 +1,3 @@
-import {createHash} from 'node:crypto';
 import type {Services} from '../../app/services/Services';
 import {BackHandlerStack} from '../../dev/services/BackHandlerStack';
 import {createFetchTransfers} from '../../dev/services/createFetchTransfers';
@@ -60,10 +59,6 @@ export function createFakeServices({
     serverUrl,
     clock: new FakeClock(),
     ids: {createId: () => `${idPrefix}-${++idCount}`},
-    hashing: {
-      computeSha256: async (text: string) =>
-        createHash('sha256').update(text).digest('hex'),
-    },
     sqlite: new FakeSqlite(disk),
     preferences: new FakeKeyValueStore(),
     secrets: new FakeKeyValueStore(),

@@ -10,11 +10,6 @@ export interface Ids {
   createId(): string;
 }
 
-export interface Hashing {
-  /** The digest of the UTF-8 bytes of `text`, in lowercase hexadecimal. */
-  computeSha256(text: string): Promise<string>;
-}
-
 /** Does nothing on a device without a vibration motor. */
 export interface Haptics {
   playTap(): void;

@@ -1,8 +1,4 @@
-import {
-  CryptoDigestAlgorithm,
-  digestStringAsync,
-  randomUUID,
-} from 'expo-crypto';
+import {randomUUID} from 'expo-crypto';
 import {
   impactAsync,
   ImpactFeedbackStyle,
@@ -22,7 +18,6 @@ import type {
   BackButton,
   Clock,
   Haptics,
-  Hashing,
   Ids,
   KeepAwake,
   Locale,
@@ -32,10 +27,6 @@ import type {
 export const phoneClock: Clock = {now: () => Date.now()};
 
 export const phoneIds: Ids = {createId: () => randomUUID()};
-
-export const phoneHashing: Hashing = {
-  computeSha256: text => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
-};
 
 /** For effects that are optional, and that some devices do not support. */
 function ignoreFailure(effect: Promise<void>): void {

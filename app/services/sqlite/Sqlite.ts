@@ -9,7 +9,7 @@ export interface SqlConnection {
   /** Runs one or more statements that take no parameters. */
   execute(sql: string): Promise<void>;
   /** Runs one statement with positional `?` parameters. */
-  run(sql: string, params?: SqlValue[]): Promise<{changeCount: number}>;
+  run(sql: string, params?: SqlValue[]): Promise<void>;
   getAll<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
 }
 

@@ -11,10 +11,7 @@ export const phoneSqlite: Sqlite = {
       execute: sql => translateDiskFullError(() => database.execAsync(sql)),
 
       async run(sql, params = []) {
-        const {changes} = await translateDiskFullError(() =>
-          database.runAsync(sql, params),
-        );
-        return {changeCount: changes};
+        await translateDiskFullError(() => database.runAsync(sql, params));
       },
 
       getAll: <Row>(sql: string, params: SqlValue[] = []) =>

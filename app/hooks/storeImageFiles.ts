@@ -6,8 +6,8 @@ import {
 } from '../services/media/ImageProcessor';
 import type {Services} from '../services/Services';
 
-export const MAX_IMAGE_EDGE = 1600;
-export const MAX_THUMBNAIL_EDGE = 480;
+const MAX_IMAGE_EDGE = 1600;
+const MAX_THUMBNAIL_EDGE = 480;
 
 interface ImageSource extends Pick<EncodeImageOptions, 'rotationDegrees'> {
   uri: string;

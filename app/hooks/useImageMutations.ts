@@ -3,6 +3,7 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {MAX_NAME_LENGTH} from '../constants/limits';
 import {useRepositories} from '../context/RepositoriesContext';
 import {useServices} from '../context/ServicesContext';
+import {useTimer} from '../context/TimerContext';
 import type {ImageEntry} from '../domain/images';
 import {toImageEntry} from '../domain/library';
 import type {ImageAsset} from '../domain/records';
@@ -71,13 +72,15 @@ export function useRotateImage() {
 
 export function useDeleteImage() {
   const {images} = useRepositories();
+  const {removeTimerImage} = useTimer();
   const queryClient = useQueryClient();
 
   return useMutation({
     mutationFn: (imageId: string) => images.delete(imageId),
-    // Items, learners, timer presets and tempo settings all refer to images.
-    // Not awaited, so that the caller leaves before its picture turns up missing.
-    onSuccess: () => {
+    onSuccess: (_result, imageId) => {
+      removeTimerImage(imageId);
+      // Items, learners, timer presets and tempo settings all refer to images.
+      // Not awaited, so that the caller leaves before its picture turns up missing.
       queryClient.invalidateQueries();
     },
   });

@@ -3,13 +3,14 @@ import {useQuery} from '@tanstack/react-query';
 import {starterImages} from '../content/starterImages';
 import {useRepositories} from '../context/RepositoriesContext';
 import {deduplicateTagNames, listTagNames} from '../domain/library';
+import type {Tag} from '../domain/records';
 import {toTagKey} from '../domain/tagKey';
 import {useInvalidatingMutation} from './useInvalidatingMutation';
 
 const starterTagNames = listTagNames(starterImages);
 
 /** The caregiver's tags, in alphabetical order. */
-export function useOwnTags() {
+function useOwnTags() {
   const {tags} = useRepositories();
   return useQuery({queryKey: ['images', 'tags'], queryFn: () => tags.list()});
 }
@@ -30,13 +31,13 @@ export function useTagsWithImageIds() {
   return useQuery({
     queryKey: ['images', 'tagsWithImageIds'],
     queryFn: async () => {
-      const imageTags = await tags.listImageTags();
-      return (await tags.list()).map(tag => ({
-        ...tag,
-        imageIds: imageTags
-          .filter(({tagId}) => tagId === tag.id)
-          .map(({imageId}) => imageId),
-      }));
+      const tagsById = new Map<string, Tag & {imageIds: string[]}>(
+        (await tags.list()).map(tag => [tag.id, {...tag, imageIds: []}]),
+      );
+      for (const {imageId, tagId} of await tags.listImageTags()) {
+        tagsById.get(tagId)?.imageIds.push(imageId);
+      }
+      return [...tagsById.values()];
     },
   });
 }

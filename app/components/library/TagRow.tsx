@@ -4,17 +4,22 @@ import {StyleSheet, View} from 'react-native';
 import {useDialogs} from '../../context/DialogContext';
 import {includesTag} from '../../domain/library';
 import type {Tag} from '../../domain/records';
-import {useDeleteTag, useRenameTag, useTagNames} from '../../hooks/useTags';
+import {useDeleteTag, useRenameTag} from '../../hooks/useTags';
 import {spacing} from '../../styles/metrics';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {Thumbnail} from '../Picture';
 import {RenameDeleteMenu} from './RenameDeleteMenu';
 
-export function TagRow({tag}: {tag: Tag & {imageIds: string[]}}) {
+interface TagRowProps {
+  tag: Tag & {imageIds: string[]};
+  /** Renaming the tag to one of these combines the two. */
+  tagNames: string[];
+}
+
+export function TagRow({tag, tagNames}: TagRowProps) {
   const {t} = useTranslation();
   const {confirm} = useDialogs();
-  const tagNames = useTagNames();
   const {mutate: renameTag} = useRenameTag();
   const {mutate: deleteTag} = useDeleteTag();
 

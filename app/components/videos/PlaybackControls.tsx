@@ -2,15 +2,14 @@ import {faBackwardStep} from '@fortawesome/free-solid-svg-icons/faBackwardStep';
 import {faPause} from '@fortawesome/free-solid-svg-icons/faPause';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
-import Slider from '@react-native-community/slider';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {useTheme} from '../../context/ThemeContext';
 import {formatClipLength} from '../../domain/duration';
 import {useTapGuard} from '../../hooks/useTapGuard';
 import type {VideoPlayback} from '../../hooks/useVideoPlayback';
 import {spacing, touchSizes} from '../../styles/metrics';
+import {AppSlider} from '../AppSlider';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
@@ -32,7 +31,6 @@ export function PlaybackControls({
   durationSec,
 }: PlaybackControlsProps) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const acceptTap = useTapGuard();
   const {status, positionSec, seekTo, playFrom, togglePlaying} = playback;
   const {icon, labelKey} = mainActions[status];
@@ -41,18 +39,14 @@ export function PlaybackControls({
     <>
       <Row style={styles.timeline}>
         <ClipTime totalSec={positionSec} />
-        <Slider
-          aria-label={t('videos.player.position')}
-          aria-valuemin={0}
-          aria-valuemax={Math.round(durationSec)}
-          aria-valuenow={Math.round(positionSec)}
+        <AppSlider
+          label={t('videos.player.position')}
+          valueText={formatClipLength(positionSec)}
           value={positionSec}
-          maximumValue={durationSec}
+          minimum={0}
+          maximum={durationSec}
           tapToSeek
-          onSlidingComplete={seekTo}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.accent}
+          onComplete={seekTo}
           style={styles.slider}
         />
         <ClipTime totalSec={durationSec} />
@@ -92,7 +86,7 @@ function ClipTime({totalSec}: {totalSec: number}) {
 
 const styles = StyleSheet.create({
   timeline: {gap: spacing.sm},
-  slider: {flex: 1, height: touchSizes.header},
+  slider: {flex: 1},
   // Lexend's digits differ in width; this keeps the slider still.
   time: {minWidth: 36},
   mainButton: {flex: 1},

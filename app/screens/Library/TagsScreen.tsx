@@ -7,11 +7,12 @@ import {EmptyState} from '../../components/EmptyState';
 import {TagRow} from '../../components/library/TagRow';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
-import {useTagsWithImageIds} from '../../hooks/useTags';
+import {useTagNames, useTagsWithImageIds} from '../../hooks/useTags';
 
 export function TagsScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const tagNames = useTagNames();
 
   return (
     <Screen title={t('library.tags.title')}>
@@ -33,7 +34,7 @@ export function TagsScreen() {
                 {t('library.tags.hint')}
               </AppText>
               {tags.map(tag => (
-                <TagRow key={tag.id} tag={tag} />
+                <TagRow key={tag.id} tag={tag} tagNames={tagNames} />
               ))}
             </>
           )

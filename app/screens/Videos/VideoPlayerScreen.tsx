@@ -6,7 +6,7 @@ import {ErrorState} from '../../components/ErrorState';
 import {MissingState} from '../../components/library/MissingState';
 import {PlayerScreen} from '../../components/lock/PlayerScreen';
 import {QueryContent} from '../../components/QueryContent';
-import {VideoStage} from '../../components/videos/VideoStage';
+import {VideoPlaybackView} from '../../components/videos/VideoPlaybackView';
 import {useVideo} from '../../hooks/useVideos';
 
 export function VideoPlayerScreen({
@@ -35,7 +35,10 @@ export function VideoPlayerScreen({
               onRetry={retryPlayback}
             />
           ) : (
-            <VideoStage video={video} onError={() => setHasFailed(true)} />
+            <VideoPlaybackView
+              video={video}
+              onError={() => setHasFailed(true)}
+            />
           );
         }}
       </QueryContent>

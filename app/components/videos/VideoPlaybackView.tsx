@@ -19,13 +19,13 @@ import {VideoOptions} from './VideoOptions';
 const LETTERBOX_COLOR = '#000000';
 const BUNDLED_ASPECT_RATIO = 16 / 9;
 
-interface VideoStageProps {
+interface VideoPlaybackViewProps {
   video: VideoEntry;
   onError: () => void;
 }
 
 /** A playing clip with its steps and controls. */
-export function VideoStage({video, onError}: VideoStageProps) {
+export function VideoPlaybackView({video, onError}: VideoPlaybackViewProps) {
   const {t} = useTranslation();
   const {VideoPlayer} = useServices();
   const {loopVideos} = usePreferences().preferences;
@@ -50,7 +50,7 @@ export function VideoStage({video, onError}: VideoStageProps) {
   const showsCues = hasCues && !isLandscape;
 
   return (
-    <View style={[styles.stage, isLandscape && styles.landscapeStage]}>
+    <View style={[styles.container, isLandscape && styles.landscapeContainer]}>
       <VideoPlayer
         ref={player}
         source={video.source}
@@ -87,8 +87,8 @@ export function VideoStage({video, onError}: VideoStageProps) {
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
-    stage: {flex: 1, gap: spacing.sm},
-    landscapeStage: {flexDirection: 'row', gap: spacing.lg},
+    container: {flex: 1, gap: spacing.sm},
+    landscapeContainer: {flexDirection: 'row', gap: spacing.lg},
     video: {
       overflow: 'hidden',
       borderRadius: radii.card,

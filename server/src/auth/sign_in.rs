@@ -5,8 +5,9 @@ use axum::extract::{ConnectInfo, State};
 use axum::http::{HeaderMap, StatusCode};
 use lettre::Address;
 use serde::{Deserialize, Serialize};
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use time::OffsetDateTime;
+use tracing::Instrument;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -94,18 +95,24 @@ pub async fn request_code(
             .record_event(&mut transaction, &email_hmac)
             .await?,
     ];
-    store_code(&mut transaction, &email_hmac, &code_hmac).await?;
     transaction.commit().await?;
 
-    if let Err(error) = state
-        .mailer
-        .send_code(email, &code, CODE_LIFETIME_MINUTES)
-        .await
-    {
-        // Retries during a mail outage must not lock the address out for the rest of the day.
-        delete_events(&state.pool, &email_event_ids).await?;
-        return Err(error);
-    }
+    // A separate task stores a code that was sent even if the client disconnects meanwhile.
+    let tasks = state.tasks.clone();
+    let task = async move {
+        if let Err(error) = state
+            .mailer
+            .send_code(email, &code, CODE_LIFETIME_MINUTES)
+            .await
+        {
+            // Retries during a mail outage must not lock the address out for the rest of the day.
+            delete_events(&state.pool, &email_event_ids).await?;
+            return Err(error);
+        }
+        // Storing after sending keeps the earlier code valid when sending fails.
+        Ok(store_code(&state.pool, &email_hmac, &code_hmac).await?)
+    };
+    tasks.spawn(task.in_current_span()).await??;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -173,11 +180,7 @@ fn parse_email(text: &str) -> ApiResult<Address> {
     email.parse().map_err(|_| ApiError::InvalidEmail)
 }
 
-async fn store_code(
-    transaction: &mut PgConnection,
-    email_hmac: &HmacTag,
-    code_hmac: &HmacTag,
-) -> sqlx::Result<()> {
+async fn store_code(pool: &PgPool, email_hmac: &HmacTag, code_hmac: &HmacTag) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO sign_in_codes (email_hmac, code_hmac, expires_at)
          VALUES ($1, $2, now() + make_interval(mins => $3))
@@ -187,7 +190,7 @@ async fn store_code(
         code_hmac,
         CODE_LIFETIME_MINUTES,
     )
-    .execute(transaction)
+    .execute(pool)
     .await?;
     Ok(())
 }

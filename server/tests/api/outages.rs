@@ -116,3 +116,15 @@ async fn failed_sends_do_not_count_against_the_address(pool: PgPool) {
 
     assert_eq!(server.request_code(EMAIL).await.status(), 204);
 }
+
+#[sqlx::test]
+async fn failed_resend_keeps_the_earlier_code_valid(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let code = server.receive_code(EMAIL).await;
+    server.advance_time("1 minute").await;
+    server.smtp.set_rejects_recipients(true);
+
+    assert_eq!(server.request_code(EMAIL).await.status(), 503);
+
+    assert_eq!(server.verify_code(EMAIL, &code).await.status(), 200);
+}

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {useStyles} from '../context/ThemeContext';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import {radii, spacing} from '../styles/metrics';
 import {pictureColors} from '../styles/palettes';
 import {createCardSurface} from '../styles/surfaces';
@@ -28,7 +29,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const styles = useStyles(createStyles);
-  const isCompact = useWindowDimensions().height < 600;
+  const isCompact = useIsShortWindow();
   const middleIndex = (imageIds.length - 1) / 2;
 
   return (

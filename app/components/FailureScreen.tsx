@@ -15,7 +15,8 @@ function classifyError(error: unknown) {
   if (error instanceof DatabaseTooNewError) {
     return 'databaseTooNew';
   }
-  if (error instanceof DiskFullError) {
+  const rootCause = error instanceof MigrationError ? error.cause : error;
+  if (rootCause instanceof DiskFullError) {
     return 'storageFull';
   }
   return error instanceof MigrationError ? 'migration' : 'crash';

@@ -3,10 +3,11 @@ import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {useStyles} from '../context/ThemeContext';
+import {useTextWidthEstimator} from '../hooks/useTextWidthEstimator';
 import {spacing, touchSizes} from '../styles/metrics';
 import type {Theme} from '../styles/theme';
 import {AppText} from './AppText';
@@ -14,9 +15,6 @@ import {IconButton} from './IconButton';
 import {Touchable} from './Touchable';
 
 const MAX_FONT_SCALE = 1.3;
-
-/** A longer title is set smaller, on up to two lines. */
-const SHORT_TITLE_LENGTH = 16;
 
 export interface HeaderProps {
   title: string;
@@ -38,6 +36,10 @@ export function Header({
   const [trailingWidth, setTrailingWidth] = useState(0);
   // Equal sides center the title. A long title takes room from the leading side first.
   const sideWidth = Math.max(touchSizes.standard, trailingWidth);
+  const estimateWidth = useTextWidthEstimator('title', MAX_FONT_SCALE);
+  const {width} = useWindowDimensions();
+  const fitsOneLine =
+    estimateWidth(title) <= width - 2 * (sideWidth + spacing.sm);
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
@@ -54,7 +56,7 @@ export function Header({
         </View>
         <AppText
           role="heading"
-          variant={title.length > SHORT_TITLE_LENGTH ? 'subtitle' : 'title'}
+          variant={fitsOneLine ? 'title' : 'subtitle'}
           weight="bold"
           color="onFill"
           align="center"

@@ -5,6 +5,7 @@ import {object} from 'yup';
 
 import {MAX_NAME_LENGTH} from '../constants/limits';
 import {createTextSchema} from '../hooks/createTextSchema';
+import {useGuardedClose} from '../hooks/useDiscardGuard';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
 import {FormTextField} from './FormTextField';
@@ -19,21 +20,15 @@ interface NameDialogProps {
 }
 
 /** Asks for one required name. */
-export function NameDialog({title, onClose, ...formProps}: NameDialogProps) {
-  return (
-    <Dialog title={title} onClose={onClose} ignoresScrimPress>
-      <NameForm {...formProps} />
-    </Dialog>
-  );
-}
-
-function NameForm({
+export function NameDialog({
+  title,
   label,
   initialName,
   onSave,
-}: Omit<NameDialogProps, 'title' | 'onClose'>) {
+  onClose,
+}: NameDialogProps) {
   const {t} = useTranslation();
-  const {control, handleSubmit} = useForm({
+  const {control, handleSubmit, formState} = useForm({
     defaultValues: {name: initialName},
     resolver: yupResolver(
       object({
@@ -43,10 +38,11 @@ function NameForm({
       }),
     ),
   });
+  const closeDialog = useGuardedClose(formState.isDirty, onClose);
   const submitForm = handleSubmit(({name}) => onSave(name));
 
   return (
-    <>
+    <Dialog title={title} onClose={closeDialog} ignoresScrimPress>
       <FormTextField
         control={control}
         name="name"
@@ -58,6 +54,6 @@ function NameForm({
         onSubmitEditing={() => submitForm()}
       />
       <Button label={t('common.save')} onPress={submitForm} />
-    </>
+    </Dialog>
   );
 }

@@ -10,7 +10,7 @@ import {useImageAsset} from '../hooks/useImageAsset';
 import {radii} from '../styles/metrics';
 import {pictureColors} from '../styles/palettes';
 
-const PLACEHOLDER_COLOR = '#adb5bd';
+const MISSING_IMAGE_ICON_COLOR = '#adb5bd';
 
 interface PictureProps {
   imageId: string | null;
@@ -85,7 +85,7 @@ function ImageOrPlaceholder({
         <FontAwesomeIcon
           icon={faImage}
           size={placeholderSize}
-          color={PLACEHOLDER_COLOR}
+          color={MISSING_IMAGE_ICON_COLOR}
         />
       </View>
     );

@@ -1,6 +1,8 @@
+import {useState} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {useStyles} from '../context/ThemeContext';
+import {useTextWidthEstimator} from '../hooks/useTextWidthEstimator';
 import {radii, spacing, touchSizes} from '../styles/metrics';
 import type {Theme} from '../styles/theme';
 import {AppText} from './AppText';
@@ -8,9 +10,11 @@ import {Icon, type IconDefinition} from './Icon';
 import {Touchable} from './Touchable';
 
 const TRACK_PADDING = 3;
+const MAX_FONT_SCALE = 1.4;
 
 interface SegmentedControlProps<Value> {
   label: string;
+  /** An `icon` replaces its label where the labels do not fit. */
   options: readonly {value: Value; label: string; icon?: IconDefinition}[];
   value: Value | undefined;
   onChange: (value: Value) => void;
@@ -25,9 +29,20 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles(createStyles);
+  const estimateWidth = useTextWidthEstimator('label', MAX_FONT_SCALE);
+  const [trackWidth, setTrackWidth] = useState(Infinity);
+  const labelsWidth = options.reduce(
+    (sum, option) => sum + estimateWidth(option.label) + spacing.sm,
+    2 * TRACK_PADDING,
+  );
+  const doLabelsFit = labelsWidth <= trackWidth;
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
+      style={[styles.track, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onFill' : 'accent';
@@ -40,16 +55,19 @@ export function SegmentedControl<Value extends string | number>({
             hitSlop={TRACK_PADDING}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}>
-            {option.icon && <Icon icon={option.icon} size={14} color={color} />}
-            <AppText
-              variant="label"
-              weight="semibold"
-              color={color}
-              align="center"
-              maxFontSizeMultiplier={1.4}
-              style={styles.label}>
-              {option.label}
-            </AppText>
+            {option.icon && !doLabelsFit ? (
+              <Icon icon={option.icon} size={20} color={color} />
+            ) : (
+              <AppText
+                variant="label"
+                weight="semibold"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.label}>
+                {option.label}
+              </AppText>
+            )}
           </Touchable>
         );
       })}

@@ -6,7 +6,7 @@ import {
   MAX_PAGE_TEXT_LENGTH,
 } from './limits';
 
-/** What differs between schedules, boards and stories in their shared screens. */
+/** What differs between schedules, boards and stories in the code that they share. */
 export const itemKinds = {
   schedule: {
     playerRoute: 'SchedulePlayer',

@@ -26,6 +26,8 @@ interface TimerValue {
   pauseTimer: () => void;
   resumeTimer: () => void;
   resetTimer: () => void;
+  /** Takes a deleted picture off the timer. */
+  removeTimerImage: (imageId: string) => void;
   /** While the timer's own screen is not visible, its end shows as a toast. */
   setIsTimerVisible: (isVisible: boolean) => void;
 }
@@ -56,6 +58,9 @@ export function TimerProvider({initialState, children}: TimerProviderProps) {
 
   useTimerEnd(timer.phase, wasMissed => {
     updateTimer({phase: {status: 'finished'}});
+    if (!isTimerVisible) {
+      showToast(t('timer.timeIsUp'));
+    }
     // The notification has already signaled a missed end.
     if (wasMissed) {
       return;
@@ -64,9 +69,6 @@ export function TimerProvider({initialState, children}: TimerProviderProps) {
     if (timer.configuration.soundEnabled) {
       speech.stop();
       audioPlayer.play(timerSoundSources[timerSound]);
-    }
-    if (!isTimerVisible) {
-      showToast(t('timer.timeIsUp'));
     }
   });
 
@@ -97,6 +99,11 @@ export function TimerProvider({initialState, children}: TimerProviderProps) {
             clock.now(),
           ),
         }),
+      removeTimerImage: imageId => {
+        if (timer.configuration.imageId === imageId) {
+          updateTimer({configuration: {...timer.configuration, imageId: null}});
+        }
+      },
       resetTimer: () => {
         audioPlayer.stop();
         updateTimer({phase: {status: 'idle'}});

@@ -20,13 +20,6 @@ export function createAudioClipRepository({
     get: (id: string) =>
       database.runExclusive(sql => audioClipTable.findById(sql, id)),
 
-    getMany: (ids: string[]) =>
-      database.runExclusive(sql =>
-        audioClipTable.select(sql, `WHERE id ${IN_JSON_ARRAY}`, [
-          JSON.stringify(ids),
-        ]),
-      ),
-
     async add({temporaryPath, durationMs}: NewAudioClip): Promise<AudioClip> {
       const file = await media.stageFile(temporaryPath);
       const clip: AudioClip = {id: createId(), path: file.path, durationMs};

@@ -1,3 +1,4 @@
+import {itemKinds} from '../constants/itemKinds';
 import {PREVIEW_IMAGE_COUNT} from '../constants/limits';
 import type {
   ChoiceBoard,
@@ -8,7 +9,7 @@ import type {
   Story,
 } from '../domain/records';
 import {getItemContent} from '../domain/snapshot/collections';
-import {getMaxEntryCount} from '../domain/snapshot/entryLimit';
+
 import type {SqlConnection, SqlValue} from '../services/sqlite/Sqlite';
 import {RecordNotFoundError} from './errors';
 import {clearLinksTo, readItem, readProgress, writeItems} from './itemQueries';
@@ -56,7 +57,7 @@ export function createItemRepository({
   getTimestamp,
 }: RepositoryContext) {
   async function saveItem(sql: SqlConnection, draft: ItemDraft): Promise<Item> {
-    const maxEntryCount = getMaxEntryCount(draft.kind);
+    const {maxEntryCount} = itemKinds[draft.kind];
     if (draft.entries.length > maxEntryCount) {
       throw new RangeError(
         `A ${draft.kind} holds at most ${maxEntryCount} entries, not ${draft.entries.length}`,

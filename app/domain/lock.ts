@@ -1,5 +1,5 @@
 export const PASSCODE_LENGTH = 4;
-export const MAX_PASSCODE_ATTEMPTS = 5;
+const MAX_PASSCODE_ATTEMPTS = 5;
 export const PASSCODE_BLOCK_MS = 60_000;
 export const RECOVERY_DELAY_MS = 10 * 60_000;
 export const UNLOCK_HOLD_MS = 3000;
@@ -16,13 +16,13 @@ export interface LockState {
   /** The navigation stack that a relaunch reopens, or null when unlocked. */
   lockedRoutes: {name: string; params?: object}[] | null;
   /** Kept outside the keychain, whose passcode outlives a reinstall on iOS. */
-  hasPasscode: boolean;
+  isPasscodeSet: boolean;
   attempts: PasscodeAttempts;
 }
 
 export const initialLockState: LockState = {
   lockedRoutes: null,
-  hasPasscode: false,
+  isPasscodeSet: false,
   attempts: {failedCount: 0, blockedUntil: 0, recoveryAt: null},
 };
 

@@ -3,7 +3,10 @@ import type {ScheduleFormat} from './records';
 export type ThemeChoice = 'auto' | 'light' | 'dark';
 export type TextSize = 'small' | 'medium' | 'large';
 export type GridDensity = 'large' | 'medium' | 'small';
-export type TimerSound = 'chime' | 'bell' | 'marimba';
+
+/** Each is the base name of a WAV file in `assets/sounds`. */
+export const TIMER_SOUNDS = ['chime', 'bell', 'marimba'] as const;
+export type TimerSound = (typeof TIMER_SOUNDS)[number];
 
 /** Settings of this device. They are not backed up. */
 export interface Preferences {

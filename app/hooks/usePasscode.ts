@@ -12,7 +12,7 @@ export function useSetPasscode() {
 
   return useMutation({
     mutationFn: (passcode: string) => secrets.setItem(PASSCODE_KEY, passcode),
-    onSuccess: () => updateLock({hasPasscode: true}),
+    onSuccess: () => updateLock({isPasscodeSet: true}),
   });
 }
 
@@ -22,7 +22,7 @@ export function useRemovePasscode() {
 
   return useMutation({
     // The flag goes first, so that a broken keychain cannot keep the app locked.
-    onMutate: () => updateLock({hasPasscode: false}),
+    onMutate: () => updateLock({isPasscodeSet: false}),
     mutationFn: () => secrets.removeItem(PASSCODE_KEY),
     meta: {hasErrorState: true},
   });
@@ -38,7 +38,7 @@ export function useUnlockWithPasscode() {
       const passcode = await secrets.getItem(PASSCODE_KEY);
       if (passcode === null) {
         // The keychain does not move to a new device with the app's other data.
-        updateLock({hasPasscode: false});
+        updateLock({isPasscodeSet: false});
       }
       if (passcode === null || passcode === enteredPasscode) {
         unlockPlayer();

@@ -50,7 +50,11 @@ export function useStepActions(scheduleId: string): StepActions {
           autoplayNarration(applyChoice(entry, progress));
         }
       },
-      toggleSkip: (entry, progress) => toggleStatus(entry, progress, 'skipped'),
+      toggleSkip: (entry, progress) => {
+        if (acceptToggle(entry.id)) {
+          toggleStatus(entry, progress, 'skipped');
+        }
+      },
       playAudio: (entry, progress) => {
         if (acceptPlayback(entry.id)) {
           autoplayNarration(applyChoice(entry, progress));

@@ -12,7 +12,7 @@ export const fontFamilies = {
 
 export type FontWeight = keyof typeof fontFamilies;
 
-export const LINE_HEIGHT_RATIO = 1.4;
+const LINE_HEIGHT_RATIO = 1.4;
 
 const BASE_FONT_SIZE = Platform.OS === 'ios' ? 17 : 16;
 

@@ -49,7 +49,7 @@ export const scenarios: Record<string, Scenario> = {
   /** The passcode is 1234. */
   lockPasscode: async ({preferences, secrets}) => {
     await secrets.setItem('passcode', '1234');
-    await preferences.setItem('lock', JSON.stringify({hasPasscode: true}));
+    await preferences.setItem('lock', JSON.stringify({isPasscodeSet: true}));
   },
 
   speechVoices: ({speech}) => ({

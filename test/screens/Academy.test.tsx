@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
 import {ACADEMY_MODULES} from '../../app/content/academy/academyModules';
-import {pressControl, relaunchApp, renderApp} from '../support/renderApp';
+import {
+  passTapInterval,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../support/renderApp';
 
 const [firstModule, secondModule] = ACADEMY_MODULES;
 const [firstQuestion] = firstModule.quiz;
@@ -57,6 +62,17 @@ test('a lesson shows its before-and-after example', async () => {
   expect(screen.getByText(firstModule.lessons[0].example.after)).toBeVisible();
 });
 
+test('a double tap on Next moves one lesson', async () => {
+  await openFirstModule();
+
+  await pressControl('Next');
+  await pressControl('Next');
+
+  expect(
+    screen.getByRole('heading', {name: firstModule.lessons[1].title}),
+  ).toBeVisible();
+});
+
 test('Previous returns to the earlier lesson', async () => {
   await openFirstModule();
   await pressControl('Next');
@@ -69,10 +85,11 @@ test('Previous returns to the earlier lesson', async () => {
 });
 
 test('the last lesson leads to the quiz', async () => {
-  await openFirstModule();
-  await pressControl('Next');
-  await pressControl('Next');
-  await pressControl('Next');
+  const services = await openFirstModule();
+  for (let tapCount = 0; tapCount < 3; tapCount++) {
+    await pressControl('Next');
+    passTapInterval(services);
+  }
 
   await pressControl('Take the quiz');
 

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '../fakes/createFakeServices';
-import {openPlayer} from '../support/items';
+import {chooseMenuAction, openPlayer} from '../support/items';
 import {pressControl} from '../support/renderApp';
 import {seedRecording} from '../support/seedRecords';
 
@@ -85,4 +85,16 @@ test('Clear choice removes the highlight and the dimming', async () => {
 
   expect(screen.queryByRole('radio', {checked: true})).toBeNull();
   expect(listDimmedOptions()).toEqual([false, false, false]);
+});
+
+test('removing the chosen option in the editor clears the dimming', async () => {
+  await openBoard();
+  await chooseOption('Cookie');
+
+  await chooseMenuAction('Snack', 'Edit');
+  await chooseMenuAction('Cookie', 'Remove');
+  await pressControl('Remove');
+  await pressControl('Save');
+
+  expect(listDimmedOptions()).toEqual([false, false]);
 });

@@ -137,6 +137,26 @@ describe('the lock', () => {
     expect(await readSchedule()).toEqual(originalSchedule);
   }, 240_000);
 
+  test('a relaunch keeps the format that was locked', async () => {
+    const services = await openPlayer(bedtime);
+    await pressControl('First/Then', 'radio');
+    await lockPlayer();
+
+    await relaunchApp(services);
+
+    expect(await screen.findByText('Then')).toBeVisible();
+  });
+
+  test('after locking inside a linked activity, a relaunch opens its schedule', async () => {
+    const services = await openPlayer(bedtime);
+    await pressControl('Start 1 min for Story');
+    await lockPlayer();
+
+    await relaunchApp(services);
+
+    expect(await screen.findByRole('heading', {name: 'Bedtime'})).toBeVisible();
+  });
+
   test('a tap on the padlock only says how to unlock', async () => {
     await openLockedPlayer();
 

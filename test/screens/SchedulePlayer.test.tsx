@@ -169,6 +169,32 @@ describe('keeping checks', () => {
 });
 
 describe('moving between steps', () => {
+  test('presentation format returns to the first step when a new day clears the checks', async () => {
+    const services = await openPlayer({
+      ...bedtime,
+      defaultFormat: 'presentation',
+      resetsDaily: true,
+    });
+    await checkStep('Bath');
+    await pressControl('Next');
+
+    await passDay(services);
+
+    expect(getCheckboxNames()).toEqual(['Bath']);
+  });
+
+  test('a double tap on Cross out leaves the step crossed out', async () => {
+    await openPlayer(bedtime);
+    await chooseMenuAction('Bedtime', 'Change of plan');
+
+    await pressControl('Cross out Bath');
+    await pressControl('Put back Bath');
+
+    expect(
+      screen.getByRole('button', {name: 'Put back Bath'}),
+    ).toBeOnTheScreen();
+  });
+
   test('a double tap on Next moves one step', async () => {
     await openPlayer({...bedtime, defaultFormat: 'presentation'});
 

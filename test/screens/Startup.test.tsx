@@ -54,3 +54,12 @@ test("an earlier launch's temporary files are removed", async () => {
 
   expect(await services.files.hasFile('tmp/unfinished.wav')).toBe(false);
 });
+
+test('a full disk during a migration says that the device is full', async () => {
+  const services = createFakeServices();
+  services.disk.isFull = true;
+
+  await renderApp(services);
+
+  expect(screen.getByText('This device is full')).toBeVisible();
+});

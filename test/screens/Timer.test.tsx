@@ -159,6 +159,16 @@ describe('reaching zero', () => {
     expect(screen.getByText("Time's up")).toBeVisible();
   });
 
+  test('an end in the background shows on returning to another screen', async () => {
+    const services = await startTimer(10);
+    await pressControl('Back');
+    await pressControl('Settings', 'tab');
+
+    await stayInBackground(services, 15_000);
+
+    expect(screen.getByText("Time's up")).toBeVisible();
+  });
+
   test('an end that the notification signaled does not sound again', async () => {
     const services = await startTimer(10);
 

@@ -40,7 +40,9 @@ captureScreen('academy-lesson', {variants: 'all'}, async page => {
 });
 
 captureScreen('academy-lesson-example', {}, async page => {
-  await clickButtons(page, 'Academy', firstModule.title, 'Next', 'Next');
+  await clickButtons(page, 'Academy', firstModule.title, 'Next');
+  // A quicker second tap would count as a double tap.
+  await page.getByRole('button', {name: 'Next'}).click({delay: 600});
   await page.getByText('Think of one thing').scrollIntoViewIfNeeded();
 });
 

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useLock} from '../../context/LockContext';
 import {usePreferences} from '../../context/PreferencesContext';
+import {useIsLinkedActivity} from '../../hooks/useIsLinkedActivity';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
 import {LockGuideDialog} from './LockGuideDialog';
@@ -13,13 +14,16 @@ export function LockButton() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {updateLock} = useLock();
+  const isLinked = useIsLinkedActivity();
   const {preferences, updatePreferences} = usePreferences();
   const [isGuideOpen, setIsGuideOpen] = useState(false);
 
   const lockPlayer = () => {
     const routes = navigation.getState()?.routes ?? [];
+    // A linked activity can be left under the lock, so a relaunch opens its schedule.
+    const lockedRoutes = isLinked ? routes.slice(0, -1) : routes;
     updateLock({
-      lockedRoutes: routes.map(({name, params}) => ({name, params})),
+      lockedRoutes: lockedRoutes.map(({name, params}) => ({name, params})),
     });
   };
 

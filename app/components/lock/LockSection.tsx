@@ -15,7 +15,7 @@ import {PasscodeField} from './PasscodeField';
 
 export function LockSection() {
   const {t} = useTranslation();
-  const {hasPasscode} = useLock();
+  const {isPasscodeSet} = useLock();
   const {mutate: removePasscode} = useRemovePasscode();
   const [openDialog, setOpenDialog] = useState<'passcode' | 'guide' | null>(
     null,
@@ -27,10 +27,10 @@ export function LockSection() {
       <SwitchRow
         label={t('lock.passcode.require')}
         description={t('lock.passcode.purpose')}
-        value={hasPasscode}
+        value={isPasscodeSet}
         onChange={isOn => (isOn ? setOpenDialog('passcode') : removePasscode())}
       />
-      {hasPasscode && (
+      {isPasscodeSet && (
         <ListRow
           label={t('lock.passcode.change')}
           onPress={() => setOpenDialog('passcode')}

@@ -20,7 +20,7 @@ import {PasscodeDialog} from './PasscodeDialog';
 /** The closed padlock. Holding it unlocks, or asks for the passcode if one is set. */
 export function UnlockButton() {
   const {t} = useTranslation();
-  const {hasPasscode, unlockPlayer} = useLock();
+  const {isPasscodeSet, unlockPlayer} = useLock();
   const showToast = useToast();
   const [isAskingPasscode, setIsAskingPasscode] = useState(false);
   const holdRatio = useSharedValue(0);
@@ -29,7 +29,7 @@ export function UnlockButton() {
   }));
 
   const requestUnlock = () =>
-    hasPasscode ? setIsAskingPasscode(true) : unlockPlayer();
+    isPasscodeSet ? setIsAskingPasscode(true) : unlockPlayer();
 
   // The fill shows how long is left to hold, so Reduce Motion does not skip it.
   const startFill = () =>

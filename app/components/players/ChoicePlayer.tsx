@@ -36,10 +36,12 @@ export function ChoicePlayer({
   const {autoplayNarration, stopNarration} = useNarration();
   const {mutate: setStepProgress} = useSetStepProgress();
   const acceptPlayback = useTapGuard(REPLAY_INTERVAL_MS);
-  const [chosenId, setChosenId] = useState<string | null>(null);
+  const [tappedId, setTappedId] = useState<string | null>(null);
+  // An edit can remove the option that was tapped.
+  const chosenId = board.entries.find(({id}) => id === tappedId)?.id ?? null;
 
   const setChoice = (option: Entry | null) => {
-    setChosenId(option?.id ?? null);
+    setTappedId(option?.id ?? null);
     if (step) {
       setStepProgress({
         ...step,

@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {findFirstThenIndexes} from '../../domain/scheduleProgress';
 import {useIsLandscape} from '../../hooks/useIsLandscape';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {spacing} from '../../styles/metrics';
 import {Icon} from '../Icon';
 import {StepCard} from './StepCard';
@@ -18,6 +19,7 @@ export function FirstThenView({
   actions,
 }: StepViewProps) {
   const {t} = useTranslation();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <FirstThenLayout
@@ -29,6 +31,7 @@ export function FirstThenView({
           progress={progress[entries[index].id]}
           isCurrent={index === currentIndex}
           size="large"
+          controlPosition={isShortWindow ? 'side' : 'band'}
           heading={t(slotIndex === 0 ? 'firstThen.first' : 'firstThen.then')}
           actions={actions}
         />

@@ -56,7 +56,10 @@ export function OptionCard({
             isChosen && styles.chosenArea,
             isDimmed && styles.dimmedArea,
           ]}>
-          <Picture imageId={option.imageId} style={styles.picture} />
+          <Picture
+            imageId={option.imageId}
+            style={[styles.picture, size === 'narrow' && styles.narrowPicture]}
+          />
         </View>
         {option.text !== '' && (
           <FittedCaption
@@ -64,6 +67,7 @@ export function OptionCard({
             color={isDimmed ? 'secondaryText' : 'text'}
             weight={isDimmed ? 'regular' : 'semibold'}
             align="center"
+            numberOfLines={size === 'narrow' ? 2 : 4}
             style={styles.label}>
             {option.text}
           </FittedCaption>
@@ -81,16 +85,17 @@ export function OptionCard({
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     button: {flex: 1},
-    area: {flex: 1, backgroundColor: pictureColors.surface},
+    area: {
+      flex: 1,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.divider,
+      backgroundColor: pictureColors.surface,
+    },
     chosenArea: {backgroundColor: pictureColors.selected},
     dimmedArea: {opacity: 0.35},
     picture: {flex: 1, padding: spacing.md},
-    label: {
-      padding: spacing.sm,
-      paddingBottom: spacing.md,
-      borderTopWidth: 1,
-      borderTopColor: colors.divider,
-    },
+    narrowPicture: {padding: 6},
+    label: {margin: spacing.sm},
     badge: {
       position: 'absolute',
       top: spacing.md,

@@ -7,6 +7,7 @@ import {applyChoice, getStepStatus} from '../../domain/scheduleProgress';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useEntryName} from '../../hooks/useEntryName';
 import {useIsLandscape} from '../../hooks/useIsLandscape';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {usePager} from '../../hooks/usePager';
 import {spacing} from '../../styles/metrics';
 import {areaColors} from '../../styles/palettes';
@@ -33,6 +34,7 @@ export function PresentationView({
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const isLandscape = useIsLandscape();
+  const isShortWindow = useIsShortWindow();
   const pager = usePager(entries.length, currentIndex ?? 0);
   const index = pager.pageIndex;
   const entry = entries[index];
@@ -73,12 +75,13 @@ export function PresentationView({
             isBadgeFilled={isCurrent}
             isTinted={false}
             isLarge
+            areButtonsStacked={isShortWindow}
             onPress={() => actions.playAudio(entry, stepProgress)}>
             {link && status === 'open' && (
               <StepLinkButton
                 link={link}
                 stepName={name}
-                hasLabel
+                hasLabel={!isShortWindow}
                 onPress={() => actions.openLink(entry, stepProgress)}
               />
             )}

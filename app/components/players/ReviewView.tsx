@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 
+import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {usePager} from '../../hooks/usePager';
 import {touchSizes} from '../../styles/metrics';
 import {PageDots} from '../PageDots';
@@ -17,6 +18,7 @@ export function ReviewView({
   actions,
 }: StepViewProps) {
   const {entries} = schedule;
+  const narrowControlPosition = useIsLandscape() ? 'below' : 'side';
   const slotCount = Math.min(schedule.stepsPerScreen, entries.length);
   const pager = usePager(
     Math.ceil(entries.length / slotCount),
@@ -42,6 +44,9 @@ export function ReviewView({
               progress={progress[entries[index].id]}
               isCurrent={index === currentIndex}
               size={size}
+              controlPosition={
+                size === 'narrow' ? narrowControlPosition : 'band'
+              }
               actions={actions}
             />
           )}

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useDialogs} from '../../context/DialogContext';
 import {useLock} from '../../context/LockContext';
-import type {Schedule} from '../../domain/records';
+import type {Schedule, ScheduleFormat} from '../../domain/records';
 import {summarizeProgress} from '../../domain/scheduleProgress';
 import {useStepActions} from '../../hooks/useStepActions';
 import {
@@ -31,7 +31,17 @@ const formatViews = {
   firstThen: FirstThenView,
 };
 
-export function SchedulePlayer({schedule}: {schedule: Schedule}) {
+interface SchedulePlayerProps {
+  schedule: Schedule;
+  format: ScheduleFormat;
+  onFormatChange: (format: ScheduleFormat) => void;
+}
+
+export function SchedulePlayer({
+  schedule,
+  format,
+  onFormatChange,
+}: SchedulePlayerProps) {
   const {t} = useTranslation();
   const {isLocked} = useLock();
   const {confirm} = useDialogs();
@@ -39,10 +49,18 @@ export function SchedulePlayer({schedule}: {schedule: Schedule}) {
   const progressQuery = useStepProgress(schedule);
   const actions = useStepActions(schedule.id);
   const {mutate: resetProgress} = useResetStepProgress();
-  const [format, setFormat] = useState(schedule.defaultFormat);
+
   const [resetCount, setResetCount] = useState(0);
   const [isChangingPlan, setIsChangingPlan] = useState(false);
   const FormatView = formatViews[format];
+
+  // An edit or a new day also clears the checks, which counts as a reset.
+  const hasProgress = Object.keys(progressQuery.data ?? {}).length > 0;
+  const [hadProgress, setHadProgress] = useState(hasProgress);
+  if (hasProgress !== hadProgress) {
+    setHadProgress(hasProgress);
+    setResetCount(hasProgress ? resetCount : resetCount + 1);
+  }
 
   const confirmReset = async () => {
     const isConfirmed = await confirm({
@@ -103,7 +121,7 @@ export function SchedulePlayer({schedule}: {schedule: Schedule}) {
         <View style={styles.controls}>
           <FormatControl
             value={format}
-            onChange={setFormat}
+            onChange={onFormatChange}
             style={styles.formats}
           />
           <Button

@@ -30,6 +30,11 @@ interface StepCardProps {
   isCurrent: boolean;
   /** `large` is for a pair of steps. */
   size: CellSize | 'large';
+  /**
+   * Where the checkbox is: in the caption `band`, or, on a card that lacks the
+   * room, at the `side` of the picture or `below` the caption.
+   */
+  controlPosition: 'band' | 'side' | 'below';
   /** Replaces the step's number and "Now". */
   heading?: string;
   actions: StepActions;
@@ -42,6 +47,7 @@ export const StepCard = memo(function StepCard({
   progress,
   isCurrent,
   size,
+  controlPosition,
   heading,
   actions,
 }: StepCardProps) {
@@ -50,65 +56,92 @@ export const StepCard = memo(function StepCard({
   const {text, imageId, link} = applyChoice(entry, progress);
   const name = useEntryName('schedule', text, index);
   const status = getStepStatus(progress);
-  const isLarge = size === 'large';
+  const isInBand = controlPosition === 'band';
+  const isLarge = size === 'large' && isInBand;
+
+  const linkButton = link && status === 'open' && (
+    <StepLinkButton
+      link={link}
+      stepName={name}
+      hasLabel={isLarge}
+      onPress={() => actions.openLink(entry, progress)}
+    />
+  );
+  const checkbox = status !== 'skipped' && (
+    <StepCheckbox
+      label={name}
+      isChecked={status === 'done'}
+      size={size === 'large' ? touchSizes.learner : touchSizes.standard}
+      onPress={() => actions.toggleCheck(entry, progress)}
+    />
+  );
 
   return (
-    <PlayerCard highlightWidth={isCurrent ? 3 : 0}>
-      <StepPicture
-        imageId={imageId}
-        name={name}
-        status={status}
-        badge={heading ?? (isCurrent ? t('players.now') : String(index + 1))}
-        isBadgeFilled={isCurrent || heading !== undefined}
-        isTinted={isCurrent}
-        isLarge={isLarge}
-        onPress={() => actions.playAudio(entry, progress)}>
-        {link && status === 'open' && (
-          <StepLinkButton
-            link={link}
-            stepName={name}
-            hasLabel={isLarge}
-            onPress={() => actions.openLink(entry, progress)}
-          />
-        )}
-      </StepPicture>
-      <View style={[styles.band, size === 'narrow' && styles.narrowBand]}>
-        <FittedCaption
-          variant={captionVariants[size]}
-          color={status === 'open' ? 'text' : 'secondaryText'}
-          numberOfLines={size === 'narrow' ? 3 : 5}
-          style={[
-            styles.caption,
-            status === 'skipped' && styles.skippedCaption,
-          ]}>
-          {text}
-        </FittedCaption>
-        {status !== 'skipped' && (
-          <StepCheckbox
-            label={name}
-            isChecked={status === 'done'}
-            size={isLarge ? touchSizes.learner : touchSizes.standard}
-            onPress={() => actions.toggleCheck(entry, progress)}
-          />
-        )}
+    <PlayerCard
+      highlightWidth={isCurrent ? 3 : 0}
+      style={controlPosition === 'side' && styles.sideBySide}>
+      <View style={styles.content}>
+        <StepPicture
+          imageId={imageId}
+          name={name}
+          status={status}
+          badge={heading ?? (isCurrent ? t('players.now') : String(index + 1))}
+          isBadgeFilled={isCurrent || heading !== undefined}
+          isTinted={isCurrent}
+          isLarge={isLarge}
+          onPress={() => actions.playAudio(entry, progress)}>
+          {isInBand && linkButton}
+        </StepPicture>
+        <View style={[styles.band, isInBand && styles.bandWithCheckbox]}>
+          <FittedCaption
+            variant={captionVariants[size]}
+            color={status === 'open' ? 'text' : 'secondaryText'}
+            align={isInBand ? undefined : 'center'}
+            numberOfLines={isInBand ? 4 : 2}
+            style={[
+              styles.caption,
+              status === 'skipped' && styles.skippedCaption,
+            ]}>
+            {text}
+          </FittedCaption>
+          {isInBand && checkbox}
+        </View>
       </View>
+      {!isInBand && (
+        <View style={styles[controlPosition]}>
+          {linkButton}
+          {checkbox}
+        </View>
+      )}
     </PlayerCard>
   );
 });
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
+    sideBySide: {flexDirection: 'row'},
+    content: {flex: 1},
     band: {
-      minHeight: 61,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,
-      padding: 6,
-      paddingLeft: spacing.md,
+      padding: spacing.xs,
       borderTopWidth: 1,
       borderTopColor: colors.divider,
     },
-    narrowBand: {minHeight: 55, padding: 3, paddingLeft: spacing.sm},
-    caption: {flex: 1},
+    bandWithCheckbox: {minHeight: 61, padding: 6, paddingLeft: spacing.md},
+    caption: {flex: 1, minWidth: 0},
     skippedCaption: {textDecorationLine: 'line-through'},
+    side: {
+      alignItems: 'center',
+      justifyContent: 'space-evenly',
+      paddingHorizontal: spacing.xs,
+      borderLeftWidth: 1,
+      borderLeftColor: colors.divider,
+    },
+    below: {
+      flexDirection: 'row',
+      justifyContent: 'space-evenly',
+      paddingBottom: 6,
+    },
   });

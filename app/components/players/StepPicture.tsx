@@ -25,6 +25,7 @@ interface StepPictureProps {
   onPress: () => void;
   /** Buttons for the top right corner. */
   children?: ReactNode;
+  areButtonsStacked?: boolean;
 }
 
 /** A step's picture: faded when the step is done, and crossed out when it is skipped. */
@@ -38,6 +39,7 @@ export function StepPicture({
   isLarge = false,
   onPress,
   children,
+  areButtonsStacked = false,
 }: StepPictureProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
@@ -79,7 +81,9 @@ export function StepPicture({
           {badge}
         </AppText>
       </View>
-      <View style={styles.corner}>{children}</View>
+      <View style={[styles.corner, areButtonsStacked && styles.stackedCorner]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -89,7 +93,7 @@ const createStyles = ({colors}: Theme) =>
     area: {flex: 1, overflow: 'hidden', backgroundColor: pictureColors.surface},
     tinted: {backgroundColor: pictureColors.selected},
     button: {flex: 1},
-    picture: {flex: 1, padding: spacing.sm},
+    picture: {flex: 1, padding: 6},
     largePicture: {padding: spacing.lg},
     faded: {opacity: 0.4},
     cross: {
@@ -113,6 +117,7 @@ const createStyles = ({colors}: Theme) =>
       paddingVertical: 2,
       backgroundColor: colors.fill,
     },
+    stackedCorner: {flexDirection: 'column-reverse'},
     badgeText: {color: pictureColors.foreground},
     filledBadgeText: {color: colors.onFill},
     corner: {

@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {MAX_RECORDING_MS} from '../../constants/limits';
 import {useTheme} from '../../context/ThemeContext';
 import {formatClipLength} from '../../domain/duration';
+import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {useRecorder} from '../../hooks/useRecorder';
 import {useTapGuard} from '../../hooks/useTapGuard';
 import type {PcmBuffer} from '../../services/audio/Microphone';
@@ -36,6 +37,7 @@ export function RecordControl({
 }: RecordControlProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const isLandscape = useIsLandscape();
   const acceptTap = useTapGuard();
   const {
     isRecording,
@@ -64,36 +66,43 @@ export function RecordControl({
 
   return (
     <>
-      <LevelBars levelsDb={levelsDb} />
-      <View style={styles.control}>
-        <AppText variant="heading">
-          {formatClipLength(elapsedMs / 1000)}
-          <AppText variant="label" color="secondaryText">
-            {t('recorder.limit', {
-              length: formatClipLength(MAX_RECORDING_MS / 1000),
-            })}
-          </AppText>
-        </AppText>
-        <View style={[styles.halo, {backgroundColor: `${colors.danger}26`}]}>
-          <IconButton
-            variant="danger"
-            size={BUTTON_SIZE}
-            icon={isRecording ? faStop : faMicrophone}
-            label={t(`recorder.${action}`)}
-            onPress={toggleRecording}
-          />
+      <View style={[styles.layout, isLandscape && styles.landscapeLayout]}>
+        <View style={isLandscape && styles.landscapeBars}>
+          <LevelBars levelsDb={levelsDb} />
         </View>
-        <AppText variant="label" color="secondaryText" align="center">
-          {t(`recorder.hints.${action}`)}
-        </AppText>
-        <FieldError message={notice && t(`recorder.${notice}`)} />
+        <View style={styles.control}>
+          <AppText variant="heading">
+            {formatClipLength(elapsedMs / 1000)}
+            <AppText variant="label" color="secondaryText">
+              {t('recorder.limit', {
+                length: formatClipLength(MAX_RECORDING_MS / 1000),
+              })}
+            </AppText>
+          </AppText>
+          <View style={[styles.halo, {backgroundColor: `${colors.danger}26`}]}>
+            <IconButton
+              variant="danger"
+              size={BUTTON_SIZE}
+              icon={isRecording ? faStop : faMicrophone}
+              label={t(`recorder.${action}`)}
+              onPress={toggleRecording}
+            />
+          </View>
+          <AppText variant="label" color="secondaryText" align="center">
+            {t(`recorder.hints.${action}`)}
+          </AppText>
+        </View>
       </View>
+      <FieldError message={notice && t(`recorder.${notice}`)} />
       {!isRecording && children}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  layout: {gap: spacing.lg},
+  landscapeLayout: {flexDirection: 'row', alignItems: 'center'},
+  landscapeBars: {flex: 1},
   control: {alignItems: 'center', gap: spacing.sm},
   halo: {padding: spacing.sm, borderRadius: radii.round},
 });

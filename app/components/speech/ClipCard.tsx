@@ -104,7 +104,7 @@ export function ClipCard({
       return (
         <Waveform
           label={t(`speech.voiceMatch.${speaker}.waveform`)}
-          shape={clip.shape}
+          features={clip.features}
           color={
             speaker === 'teacher'
               ? colors.accent
@@ -146,7 +146,7 @@ export function ClipCard({
                   })
                 : clip &&
                   t('speech.voiceMatch.seconds', {
-                    value: formatSeconds(clip.shape.durationMs),
+                    value: formatSeconds(clip.features.durationMs),
                   })}
             </AppText>
           </View>

@@ -8,17 +8,20 @@ import Animated, {
 import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
 import {clampValue} from '../../domain/speech/statistics';
-import type {VoiceShape} from '../../domain/speech/voiceMatch';
+import type {VoiceFeatures} from '../../domain/speech/voiceMatch';
 import {radii} from '../../styles/metrics';
 
 interface PlayheadProps {
-  shape: VoiceShape;
+  features: VoiceFeatures;
   /** The width of the waveform. */
   width: number;
 }
 
 /** A line that follows the audio player's position, without rendering again. */
-export function Playhead({shape: {startMs, durationMs}, width}: PlayheadProps) {
+export function Playhead({
+  features: {startMs, durationMs},
+  width,
+}: PlayheadProps) {
   const {audioPlayer} = useServices();
   const {colors} = useTheme();
   const ratio = useSharedValue(0);

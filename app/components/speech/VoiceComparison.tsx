@@ -57,7 +57,7 @@ export function VoiceComparison({savedPair}: {savedPair?: VoiceMatchPair}) {
   const hasBothClips = clips.length === 2;
   const differences =
     hasBothClips && isHighlighting
-      ? compareEnvelopes(clips[0].shape.envelope, clips[1].shape.envelope)
+      ? compareEnvelopes(clips[0].features.envelope, clips[1].features.envelope)
       : null;
 
   return (

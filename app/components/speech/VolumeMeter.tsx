@@ -10,7 +10,7 @@ import {
 import {radii, spacing} from '../../styles/metrics';
 import type {Theme} from '../../styles/theme';
 import {Card} from '../Card';
-import {ZoneCard, zoneLooks} from './ZoneCard';
+import {ZoneCard, zoneStyles} from './ZoneCard';
 
 const ZONES_FROM_TOP = ['tooLoud', 'justRight', 'tooQuiet'] as const;
 
@@ -20,7 +20,7 @@ export function VolumeMeter(props: VolumeFeedbackOptions) {
   const {colors} = useTheme();
   const {zone: currentZone, meterRatio} = useVolumeFeedback(props);
   const fillColor =
-    colors[currentZone ? zoneLooks[currentZone].color : 'outline'];
+    colors[currentZone ? zoneStyles[currentZone].color : 'outline'];
 
   const fillStyle = useAnimatedStyle(() => ({
     transform: [{translateY: `${100 * (1 - meterRatio.get())}%`}],

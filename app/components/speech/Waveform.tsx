@@ -8,7 +8,7 @@ import {clampValue} from '../../domain/speech/statistics';
 import type {
   ContourPoint,
   DifferenceSegment,
-  VoiceShape,
+  VoiceFeatures,
 } from '../../domain/speech/voiceMatch';
 import {useLayoutSize} from '../../hooks/speech/useLayoutSize';
 import {getChartColors} from './chartColors';
@@ -57,7 +57,7 @@ function buildContourPath(
 
 interface WaveformProps {
   label: string;
-  shape: VoiceShape;
+  features: VoiceFeatures;
   color: string;
   differences: DifferenceSegment[];
   hasPitchLine: boolean;
@@ -66,7 +66,7 @@ interface WaveformProps {
 
 export function Waveform({
   label,
-  shape,
+  features,
   color,
   differences,
   hasPitchLine,
@@ -101,7 +101,7 @@ export function Waveform({
       {width > 0 && (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           <Path
-            d={buildBarPath(shape.envelope, width, height)}
+            d={buildBarPath(features.envelope, width, height)}
             stroke={color}
             strokeOpacity={hasPitchLine ? 0.45 : 1}
             strokeWidth={BAR_WIDTH}
@@ -110,7 +110,7 @@ export function Waveform({
           {hasPitchLine && (
             <Path
               testID="pitch-line"
-              d={buildContourPath(shape.contour, width, height)}
+              d={buildContourPath(features.contour, width, height)}
               fill="none"
               stroke={colors.text}
               strokeWidth={3}
@@ -120,7 +120,7 @@ export function Waveform({
           )}
         </Svg>
       )}
-      {isPlaying && <Playhead shape={shape} width={width} />}
+      {isPlaying && <Playhead features={features} width={width} />}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import {radii, spacing, TRANSITION_MS} from '../../styles/metrics';
 import {AppText} from '../AppText';
 import {Picture} from '../Picture';
 
-export const zoneLooks = {
+export const zoneStyles = {
   tooLoud: {imageId: 'lion', color: 'danger'},
   justRight: {imageId: 'cat', color: 'success'},
   tooQuiet: {imageId: 'mouse', color: 'accent'},
@@ -32,8 +32,8 @@ export function ZoneCard({zone, currentZone}: ZoneCardProps) {
   const isListening = isMiddle && currentZone === null;
   const isCurrent = zone === currentZone;
   const isStatus = isCurrent || isListening;
-  const {imageId} = zoneLooks[zone];
-  const color = isListening ? 'secondaryText' : zoneLooks[zone].color;
+  const {imageId} = zoneStyles[zone];
+  const color = isListening ? 'secondaryText' : zoneStyles[zone].color;
 
   const pictureStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isCurrent ? 1 : 0.6, {duration: TRANSITION_MS}),

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {timerSoundSources} from '../../constants/timerSounds';
 import {usePreferences} from '../../context/PreferencesContext';
 import {useServices} from '../../context/ServicesContext';
+import {TIMER_SOUNDS} from '../../domain/preferences';
 import {SelectRow} from '../SelectRow';
 
 /** Selecting a sound plays it. */
@@ -14,7 +15,7 @@ export function TimerSoundRow() {
   return (
     <SelectRow
       label={t('timer.sound')}
-      options={(['chime', 'bell', 'marimba'] as const).map(value => ({
+      options={TIMER_SOUNDS.map(value => ({
         value,
         label: t(`timer.sounds.${value}`),
       }))}

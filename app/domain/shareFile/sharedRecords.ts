@@ -32,7 +32,7 @@ export function selectSharedItem(library: Snapshot, itemId: string): Snapshot {
  * A file without learners says nothing about whose its items are, so each one
  * that the device already has keeps its learner and is not seen as changed.
  */
-export function adoptDeviceLearners(
+export function applyDeviceLearnerIds(
   incoming: Snapshot,
   deviceItems: Pick<ItemSummary, 'id' | 'learnerId'>[],
 ): Snapshot {

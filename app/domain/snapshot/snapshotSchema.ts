@@ -8,13 +8,14 @@ import {
   type ISchema,
   type ObjectSchema,
 } from 'yup';
+import {itemKinds} from '../../constants/itemKinds';
 import {
   MAX_STEPS_PER_SCREEN,
   MAX_TIMER_SEC,
   MIN_STEPS_PER_SCREEN,
 } from '../../constants/limits';
 import type {ItemKind} from '../records';
-import {getMaxEntryCount} from './entryLimit';
+
 import {MEDIA_PATH_PATTERN} from './mediaPath';
 import type {Snapshot} from './snapshot';
 import {toStorableText} from './storableText';
@@ -22,22 +23,22 @@ import {toStorableText} from './storableText';
 // Every rule here is also a rule of the database or of a repository. A stricter
 // one would let the app write a backup that it then refuses to restore.
 
-const text = string()
+const textSchema = string()
   .defined()
   .test(
     'storable',
     '${path} contains U+0000 or a lone surrogate',
     value => typeof value !== 'string' || value === toStorableText(value),
   );
-const id = text.min(1);
-const optionalId = text.nullable();
-const flag = boolean().defined();
-const finiteNumber = number()
+const idSchema = textSchema.min(1);
+const optionalIdSchema = textSchema.nullable();
+const booleanSchema = boolean().defined();
+const finiteNumberSchema = number()
   .defined()
   .min(Number.MIN_SAFE_INTEGER)
   .max(Number.MAX_SAFE_INTEGER);
-const timerDuration = number().defined().min(1).max(MAX_TIMER_SEC);
-const mediaPath = string().defined().matches(MEDIA_PATH_PATTERN);
+const timerDurationSchema = number().defined().min(1).max(MAX_TIMER_SEC);
+const mediaPathSchema = string().defined().matches(MEDIA_PATH_PATTERN);
 
 export const timestampSchema = string().defined().datetime();
 
@@ -49,45 +50,49 @@ function defineList<Value>(schema: ISchema<Value>) {
   return array(schema).defined();
 }
 
-const timerLink = object({
+const timerLinkSchema = object({
   type: defineLiteral('timer'),
-  durationSec: timerDuration,
+  durationSec: timerDurationSchema,
 }).defined();
-const targetLink = object({
+const targetLinkSchema = object({
   type: defineLiteral('board', 'story', 'clip'),
-  targetId: id,
+  targetId: idSchema,
 })
   .defined()
   .nullable();
 
-const entry = object({
-  id,
-  text,
-  imageId: optionalId,
-  audioId: optionalId,
-  link: lazy(link => (link?.type === 'timer' ? timerLink : targetLink)),
+const entrySchema = object({
+  id: idSchema,
+  text: textSchema,
+  imageId: optionalIdSchema,
+  audioId: optionalIdSchema,
+  link: lazy(link =>
+    link?.type === 'timer' ? timerLinkSchema : targetLinkSchema,
+  ),
 });
 
-const stepProgress = object({
-  entryId: id,
+const stepProgressSchema = object({
+  entryId: idSchema,
   status: defineLiteral('open', 'done', 'skipped'),
-  choice: object({imageId: optionalId, text}).defined().nullable(),
+  choice: object({imageId: optionalIdSchema, text: textSchema})
+    .defined()
+    .nullable(),
   changedAt: timestampSchema,
 });
 
 function defineItemFields<Kind extends ItemKind>(kind: Kind) {
   return {
-    id,
+    id: idSchema,
     kind: defineLiteral(kind),
-    title: text,
-    learnerId: optionalId,
-    entries: defineList(entry).max(getMaxEntryCount(kind)),
-    progress: defineList(stepProgress),
+    title: textSchema,
+    learnerId: optionalIdSchema,
+    entries: defineList(entrySchema).max(itemKinds[kind].maxEntryCount),
+    progress: defineList(stepProgressSchema),
     updatedAt: timestampSchema,
   };
 }
 
-const schedule = object({
+const scheduleSchema = object({
   ...defineItemFields('schedule'),
   defaultFormat: defineLiteral('review', 'presentation', 'firstThen'),
   stepsPerScreen: number()
@@ -95,84 +100,94 @@ const schedule = object({
     .integer()
     .min(MIN_STEPS_PER_SCREEN)
     .max(MAX_STEPS_PER_SCREEN),
-  resetsDaily: flag,
+  resetsDaily: booleanSchema,
 });
-const board = object(defineItemFields('board'));
-const story = object({
+const boardSchema = object(defineItemFields('board'));
+const storySchema = object({
   ...defineItemFields('story'),
-  sourceClassicId: optionalId,
+  sourceClassicId: optionalIdSchema,
 });
 
-const item = lazy(value => {
+const itemSchema = lazy(value => {
   switch (value?.kind) {
     case 'schedule':
-      return schedule;
+      return scheduleSchema;
     case 'board':
-      return board;
+      return boardSchema;
     default:
-      return story;
+      return storySchema;
   }
 });
 
 /** Validate in strict mode: nothing here is meant to be cast. */
 export const snapshotSchema: ObjectSchema<Snapshot> = object({
-  learners: defineList(object({id, name: text, imageId: optionalId})),
+  learners: defineList(
+    object({id: idSchema, name: textSchema, imageId: optionalIdSchema}),
+  ),
   images: defineList(
     object({
-      id,
-      name: text,
+      id: idSchema,
+      name: textSchema,
       source: defineLiteral('camera', 'gallery', 'web'),
-      path: mediaPath,
-      thumbnailPath: mediaPath,
-      attribution: text.nullable(),
+      path: mediaPathSchema,
+      thumbnailPath: mediaPathSchema,
+      attribution: textSchema.nullable(),
       createdAt: timestampSchema,
     }),
   ),
-  tags: defineList(object({name: text.matches(/\S/)})),
-  imageTags: defineList(object({imageId: id, tagName: text})),
+  tags: defineList(object({name: textSchema.matches(/\S/)})),
+  imageTags: defineList(object({imageId: idSchema, tagName: textSchema})),
   audioClips: defineList(
-    object({id, path: mediaPath, durationMs: finiteNumber.min(0)}),
+    object({
+      id: idSchema,
+      path: mediaPathSchema,
+      durationMs: finiteNumberSchema.min(0),
+    }),
   ),
   videos: defineList(
     object({
-      id,
-      title: text,
-      path: mediaPath,
-      posterPath: mediaPath.nullable(),
-      durationSec: finiteNumber.min(0),
+      id: idSchema,
+      title: textSchema,
+      path: mediaPathSchema,
+      posterPath: mediaPathSchema.nullable(),
+      durationSec: finiteNumberSchema.min(0),
       createdAt: timestampSchema,
     }),
   ),
-  items: defineList(item),
+  items: defineList(itemSchema),
   timerPresets: defineList(
     object({
-      id,
-      imageId: optionalId,
-      durationSec: timerDuration,
-      soundEnabled: flag,
+      id: idSchema,
+      imageId: optionalIdSchema,
+      durationSec: timerDurationSchema,
+      soundEnabled: booleanSchema,
     }),
   ),
   voicePairs: defineList(
     object({
-      id,
-      phrase: text,
-      learnerId: optionalId,
-      teacherAudioId: id,
-      studentAudioId: optionalId,
+      id: idSchema,
+      phrase: textSchema,
+      learnerId: optionalIdSchema,
+      teacherAudioId: idSchema,
+      studentAudioId: optionalIdSchema,
       createdAt: timestampSchema,
     }),
   ),
   moduleProgress: defineList(
     object({
-      moduleId: id,
-      score: finiteNumber.min(0).max(100),
-      completed: flag,
+      moduleId: idSchema,
+      score: finiteNumberSchema.min(0).max(100),
+      completed: booleanSchema,
     }),
   ),
   volumeSettings: defineList(
-    object({learnerId: optionalId, lowDb: finiteNumber, highDb: finiteNumber}),
+    object({
+      learnerId: optionalIdSchema,
+      lowDb: finiteNumberSchema,
+      highDb: finiteNumberSchema,
+    }),
   ),
   tempoSettings: defineList(
-    object({imageId: optionalId, bpm: finiteNumber.positive()}),
+    object({imageId: optionalIdSchema, bpm: finiteNumberSchema.positive()}),
   ),
 });

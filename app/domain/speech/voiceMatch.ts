@@ -23,7 +23,7 @@ export interface ContourPoint {
 }
 
 /** What Voice match draws of one clip. */
-export interface VoiceShape {
+export interface VoiceFeatures {
   envelope: number[];
   contour: ContourPoint[];
   /** The start and the length of the speech within the clip. */
@@ -89,10 +89,10 @@ export function trimSilence({samples, sampleRate}: PcmAudio): PcmAudio | null {
 }
 
 /** Returns null for a silent clip. */
-export function computeVoiceShape({
+export function computeVoiceFeatures({
   samples,
   sampleRate,
-}: PcmAudio): VoiceShape | null {
+}: PcmAudio): VoiceFeatures | null {
   const envelope = computeSpeechEnvelope(samples, sampleRate);
   if (!envelope) {
     return null;

@@ -4,15 +4,15 @@ import {useRepositories} from '../../context/RepositoriesContext';
 import {useServices} from '../../context/ServicesContext';
 import {decodeWav} from '../../domain/audio/wav';
 import {
-  computeVoiceShape,
-  type VoiceShape,
+  computeVoiceFeatures,
+  type VoiceFeatures,
 } from '../../domain/speech/voiceMatch';
 
 export type Speaker = 'teacher' | 'student';
 
 export interface VoiceClip {
   uri: string;
-  shape: VoiceShape;
+  features: VoiceFeatures;
 }
 
 /** Reads and analyzes a stored recording. An empty `audioId` leaves the query idle. */
@@ -29,13 +29,13 @@ export function useVoiceClip(audioId: string) {
       if (!clip) {
         throw new Error(`No audio clip has audioId=${audioId}`);
       }
-      const shape = computeVoiceShape(
+      const features = computeVoiceFeatures(
         decodeWav(await files.readBytes(clip.path)),
       );
-      if (!shape) {
+      if (!features) {
         throw new Error(`The audio clip with audioId=${audioId} is silent`);
       }
-      return {uri: files.getUri(clip.path), shape};
+      return {uri: files.getUri(clip.path), features};
     },
   });
 }

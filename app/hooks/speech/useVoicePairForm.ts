@@ -35,7 +35,7 @@ export function useVoicePairForm(savedPair: VoiceMatchPair | undefined) {
   const {ids} = useServices();
   const navigation = useNavigation();
   const activeLearnerId = useActiveLearnerId();
-  const [id] = useState(() => savedPair?.id ?? ids.createId());
+  const [newId] = useState(() => ids.createId());
   const {mutate: savePair, isPending, isSuccess} = useSaveVoicePair();
   const {control, handleSubmit, formState} = useForm({
     defaultValues: {
@@ -54,16 +54,30 @@ export function useVoicePairForm(savedPair: VoiceMatchPair | undefined) {
     }
   }, [isSuccess, navigation]);
 
+  const saveValues = (
+    values: Omit<VoiceMatchPair, 'id' | 'learnerId' | 'createdAt'>,
+  ) => {
+    // A learner's voice must not replace the one in a pair that everyone shares.
+    const isOwnCopy =
+      savedPair?.learnerId === null &&
+      activeLearnerId !== null &&
+      values.studentAudioId !== savedPair.studentAudioId;
+
+    savePair(
+      savedPair && !isOwnCopy
+        ? {...values, id: savedPair.id, learnerId: savedPair.learnerId}
+        : {...values, id: newId, learnerId: activeLearnerId},
+    );
+  };
+
   return {
     control,
     isSaving: isPending || isSuccess,
     submitForm: (onInvalid: () => void) =>
       handleSubmit(
         values =>
-          savePair({
+          saveValues({
             ...values,
-            id,
-            learnerId: savedPair ? savedPair.learnerId : activeLearnerId,
             studentAudioId: values.studentAudioId || null,
           }),
         onInvalid,

@@ -15,6 +15,7 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {HeaderButton} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {getAcademyModule} from '../../content/academy/academyModules';
+import {useTapGuard} from '../../hooks/useTapGuard';
 
 export function AcademyLessonScreen({
   route,
@@ -26,11 +27,23 @@ export function AcademyLessonScreen({
     title,
     lessons,
   } = getAcademyModule(route.params.moduleId);
+  const acceptTap = useTapGuard();
   const [lessonIndex, setLessonIndex] = useState(0);
   const isLastLesson = lessonIndex === lessons.length - 1;
 
   const openQuiz = () =>
     navigation.dispatch(StackActions.replace('AcademyQuiz', {moduleId}));
+
+  const turnPage = (offset: -1 | 1) => {
+    if (!acceptTap(String(offset))) {
+      return;
+    }
+    if (lessonIndex + offset === lessons.length) {
+      openQuiz();
+    } else {
+      setLessonIndex(lessonIndex + offset);
+    }
+  };
 
   return (
     <Screen
@@ -46,7 +59,7 @@ export function AcademyLessonScreen({
               variant="outline"
               icon={faChevronLeft}
               label={t('academy.lesson.previous')}
-              onPress={() => setLessonIndex(lessonIndex - 1)}
+              onPress={() => turnPage(-1)}
             />
           )}
           <Button
@@ -54,9 +67,7 @@ export function AcademyLessonScreen({
             label={t(
               isLastLesson ? 'academy.lesson.takeQuiz' : 'academy.lesson.next',
             )}
-            onPress={
-              isLastLesson ? openQuiz : () => setLessonIndex(lessonIndex + 1)
-            }
+            onPress={() => turnPage(1)}
           />
         </ButtonRow>
       }>

@@ -15,6 +15,7 @@ import {createEntry, createItem} from '../../domain/items';
 import {truncateText} from '../../domain/text';
 import {useSaveItem} from '../../hooks/useItems';
 import {useActiveLearnerId} from '../../hooks/useLearners';
+import {useTapGuard} from '../../hooks/useTapGuard';
 
 const SLOTS = ['first', 'then'] as const;
 
@@ -27,11 +28,16 @@ export function FirstThenEditorScreen() {
   const {ids} = useServices();
   const learnerId = useActiveLearnerId();
   const {mutate: saveItem, isPending, isSuccess} = useSaveItem();
+  const acceptTap = useTapGuard();
   const [images, setImages] = useState<Partial<Record<Slot, ImageEntry>>>({});
   const [pickingSlot, setPickingSlot] = useState<Slot | null>('first');
   const {first, then} = images;
 
   const pickImage = (slot: Slot, image: ImageEntry) => {
+    // The picker reopens at once, so a double tap would fill both slots.
+    if (!acceptTap(image.id)) {
+      return;
+    }
     const nextImages = {...images, [slot]: image};
     setImages(nextImages);
     setPickingSlot(

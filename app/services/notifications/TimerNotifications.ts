@@ -1,12 +1,11 @@
-/** Each is the base name of a WAV file in `assets/sounds`. */
-export type NotificationSound = 'chime' | 'bell' | 'marimba';
+import type {TimerSound} from '../../domain/preferences';
 
 export interface TimerNotification {
   /** Epoch milliseconds. */
   firesAt: number;
   title: string;
   body: string;
-  sound: NotificationSound | null;
+  sound: TimerSound | null;
   /** The name that Android's settings show for the channel of `sound`. */
   channelName: string;
 }

@@ -10,7 +10,7 @@ import {
   sumByteCounts,
 } from '../../domain/shareFile/format';
 import {findLayout} from '../../domain/shareFile/layout';
-import {adoptDeviceLearners} from '../../domain/shareFile/sharedRecords';
+import {applyDeviceLearnerIds} from '../../domain/shareFile/sharedRecords';
 import type {ZipEntry} from '../../domain/shareFile/zipDirectory';
 import {
   listManifestPaths,
@@ -131,7 +131,7 @@ async function importArchive(
     mediaEntries.filter(entry => missingPaths.has(entry.path)),
     options,
   );
-  const records = adoptDeviceLearners(
+  const records = applyDeviceLearnerIds(
     manifest.records,
     await items.listAllSummaries(null),
   );

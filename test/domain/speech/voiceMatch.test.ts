@@ -3,7 +3,7 @@ import {joinSamples} from '../../../app/domain/audio/level';
 import {computeBarHeights} from '../../../app/domain/speech/envelope';
 import {
   compareEnvelopes,
-  computeVoiceShape,
+  computeVoiceFeatures,
   findDifferenceSegments,
   trimSilence,
 } from '../../../app/domain/speech/voiceMatch';
@@ -111,7 +111,7 @@ describe('trimSilence', () => {
   });
 });
 
-describe('computeVoiceShape', () => {
+describe('computeVoiceFeatures', () => {
   test('times the speech without the silence around it', () => {
     const samples = joinSamples([
       createSilence({durationS: 0.3}),
@@ -119,7 +119,7 @@ describe('computeVoiceShape', () => {
       createSilence(),
     ]);
 
-    expect(computeVoiceShape(toAudio(samples))).toMatchObject({
+    expect(computeVoiceFeatures(toAudio(samples))).toMatchObject({
       startMs: 300,
       durationMs: 1000,
     });
@@ -128,7 +128,7 @@ describe('computeVoiceShape', () => {
   test('an adult and a child with the same intonation get the same contour', () => {
     const [adult, child] = [110, 300].map(
       f0Hz =>
-        computeVoiceShape(toAudio(createVowel(f0Hz, {endHz: 1.5 * f0Hz})))
+        computeVoiceFeatures(toAudio(createVowel(f0Hz, {endHz: 1.5 * f0Hz})))
           ?.contour,
     );
 

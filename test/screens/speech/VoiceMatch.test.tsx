@@ -241,6 +241,27 @@ describe('saved pairs', () => {
     });
   });
 
+  test('a learner’s recording leaves the pair that everyone shares unchanged', async () => {
+    const services = await savePair();
+    const [sharedPair] = await listPairs(services);
+    await screen.unmount();
+    const learner = await seedLearner(services, 'Learner A');
+    await services.preferences.setItem(
+      'preferences',
+      JSON.stringify({activeLearnerId: learner.id}),
+    );
+    await openTool('Saved pairs', services);
+    await pressControl(PHRASE);
+
+    await recordClip(services, 'student', EVEN_SPEECH);
+    await pressControl('Save');
+
+    expect(await listPairs(services)).toMatchObject([
+      {learnerId: learner.id},
+      sharedPair,
+    ]);
+  });
+
   test('a pair whose files are missing asks for new recordings', async () => {
     const services = await savePair();
     await screen.unmount();

@@ -52,6 +52,11 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      // React Navigation's types are registered through such an interface.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        {allowInterfaces: 'with-single-extends'},
+      ],
       // tsc checks these, and they parse every imported package.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

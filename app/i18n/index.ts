@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 
 import {createInstance} from 'i18next';
 
-import {translation} from '../locales/en';
+import translation from '../locales/en/translation.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,3 +1,0 @@
-import {ExportScreen} from '../screens/Export/ExportScreen';
-
-export const exportScreens = {Export: ExportScreen};

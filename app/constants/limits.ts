@@ -15,3 +15,8 @@ export const MAX_RECORDING_MS = 60_000;
 export const MAX_TIMER_SEC = 24 * 60 * 60 - 1;
 
 export const PREVIEW_IMAGE_COUNT = 4;
+
+/** The server's limit for one file. Share files have it too, so that whatever is imported can be backed up. */
+export const MAX_MEDIA_BYTE_COUNT = 1024 ** 3;
+
+export const BYTES_PER_MEGABYTE = 1_000_000;

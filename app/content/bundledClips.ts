@@ -1,4 +1,5 @@
 import cueFile from '../../assets/clips/cues.json';
+import type {Cue} from '../domain/videos';
 
 export interface BundledClip {
   id: string;
@@ -8,7 +9,7 @@ export interface BundledClip {
   poster: number;
   durationSec: number;
   /** What the clip shows from each time on, in ascending order. */
-  cues: {startSec: number; text: string}[];
+  cues: Cue[];
 }
 
 function defineClip(

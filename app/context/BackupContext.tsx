@@ -36,7 +36,7 @@ export function BackupProvider({children}: {children: ReactNode}) {
       : createBackupManager(services.serverUrl, {
           services,
           repositories,
-          formatCopyTitle: title => title + t('items.copySuffix'),
+          copySuffix: t('items.copySuffix'),
           onLibraryChanged: () => void queryClient.invalidateQueries(),
         }),
   );

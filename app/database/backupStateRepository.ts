@@ -1,3 +1,4 @@
+import type {Job} from '../domain/backupJob';
 import {createMergeBase, type MergeBase} from '../domain/merge/mergeBase';
 import {MAX_ANCESTOR_COUNT, type Manifest} from '../domain/snapshot/manifest';
 import {getRemoteKey} from '../domain/snapshot/mediaPath';
@@ -5,17 +6,13 @@ import type {SqlConnection} from '../services/sqlite/Sqlite';
 import type {RepositoryContext} from './repositoryContext';
 import {defineTable, IN_JSON_ARRAY} from './table';
 
-/** A null `revision` restores the current one. */
-export type QueuedJob =
-  {type: 'backup'} | {type: 'restore'; revision: string | null};
-
 export interface BackupState {
   accountId: string | null;
   lastBackupAt: string | null;
   baseRevision: string | null;
   /** The `ancestors` of the next manifest: the base revision, then its own. */
   ancestors: string[];
-  queuedJob: QueuedJob | null;
+  queuedJob: Job | null;
 }
 
 const stateTable = defineTable<{
@@ -99,7 +96,7 @@ export function createBackupStateRepository({
         ]);
       }),
 
-    setQueuedJob: (job: QueuedJob | null) =>
+    setQueuedJob: (job: Job | null) =>
       database.runExclusive(async sql => {
         await sql.run('UPDATE backup_state SET queued_job = ?', [
           JSON.stringify(job),

@@ -92,7 +92,7 @@ export function createSnapshotRepository({
     merge: (
       manifest: Manifest,
       mode: MergeMode,
-      formatCopyTitle: (title: string) => string,
+      copySuffix: string,
       stagedFiles: StagedFile[] = [],
     ): Promise<MergeSummary> =>
       media.commitFiles(stagedFiles, async sql => {
@@ -104,7 +104,7 @@ export function createSnapshotRepository({
             mode,
             base: usesBase ? await readBase(sql) : null,
             createId,
-            formatCopyTitle,
+            copySuffix,
           },
         );
         await upsertRecords(sql, changes);

@@ -1,7 +1,8 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 
 import {useRepositories} from '../context/RepositoriesContext';
 import type {ModuleProgress} from '../domain/records';
+import {useInvalidatingMutation} from './useInvalidatingMutation';
 
 const QUERY_KEY = ['academyProgress'];
 
@@ -13,11 +14,10 @@ export function useAcademyProgress() {
 /** Resolves with the stored progress, which keeps the best score of all attempts. */
 export function useSaveModuleProgress() {
   const {academyProgress} = useRepositories();
-  const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: (progress: ModuleProgress) => academyProgress.save(progress),
-    onSuccess: () => queryClient.invalidateQueries({queryKey: QUERY_KEY}),
-    meta: {hasErrorState: true},
-  });
+  return useInvalidatingMutation(
+    QUERY_KEY,
+    (progress: ModuleProgress) => academyProgress.save(progress),
+    {hasErrorState: true},
+  );
 }

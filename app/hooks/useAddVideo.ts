@@ -41,5 +41,5 @@ export function useAddVideo() {
     }
   };
 
-  return useInvalidatingMutation('videos', addVideo, {hasErrorState: true});
+  return useInvalidatingMutation(['videos'], addVideo, {hasErrorState: true});
 }

@@ -38,7 +38,7 @@ export function useStoreImage() {
 
 /** Adds one image file to the library. The caller reports a failure. */
 export function useAddImage() {
-  return useInvalidatingMutation('images', useStoreImage(), {
+  return useInvalidatingMutation(['images'], useStoreImage(), {
     hasErrorState: true,
   });
 }
@@ -47,7 +47,7 @@ export function useRenameImages() {
   const {images} = useRepositories();
 
   return useInvalidatingMutation(
-    'images',
+    ['images'],
     async (renamedImages: Pick<ImageEntry, 'id' | 'name'>[]) => {
       for (const {id, name} of renamedImages) {
         await images.rename(id, name);
@@ -61,7 +61,7 @@ export function useRotateImage() {
   const services = useServices();
   const {images} = useRepositories();
 
-  return useInvalidatingMutation('images', ({id, path}: ImageAsset) =>
+  return useInvalidatingMutation(['images'], ({id, path}: ImageAsset) =>
     storeImageFiles(
       services,
       {uri: services.files.getUri(path), rotationDegrees: 90},

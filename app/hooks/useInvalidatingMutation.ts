@@ -2,11 +2,12 @@ import {
   useMutation,
   useQueryClient,
   type MutationMeta,
+  type QueryKey,
 } from '@tanstack/react-query';
 
-/** A mutation that ends by refetching the queries under `keyRoot`, also after a partial failure. */
+/** A mutation that ends by refetching the queries under `queryKey`, also after a partial failure. */
 export function useInvalidatingMutation<Variables, Result>(
-  keyRoot: 'images' | 'videos',
+  queryKey: QueryKey,
   mutationFn: (variables: Variables) => Promise<Result>,
   meta?: MutationMeta,
 ) {
@@ -15,6 +16,6 @@ export function useInvalidatingMutation<Variables, Result>(
   return useMutation({
     mutationFn,
     meta,
-    onSettled: () => queryClient.invalidateQueries({queryKey: [keyRoot]}),
+    onSettled: () => queryClient.invalidateQueries({queryKey}),
   });
 }

@@ -1,9 +1,10 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 
 import {getBundledItem} from '../content/bundledItems';
 import {useRepositories} from '../context/RepositoriesContext';
 import type {ItemDraft} from '../database/itemRepository';
 import type {ItemKind} from '../domain/records';
+import {useInvalidatingMutation} from './useInvalidatingMutation';
 import {useActiveLearnerId} from './useLearners';
 
 export function useItemSummaries(kind: ItemKind) {
@@ -38,25 +39,17 @@ export function useItem(itemId: string) {
   });
 }
 
-function useItemMutation<Variables, Result>(
-  mutationFn: (variables: Variables) => Promise<Result>,
-) {
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({queryKey: ['items']}),
-  });
-}
-
 export function useSaveItem() {
   const {items} = useRepositories();
-  return useItemMutation((draft: ItemDraft) => items.save(draft));
+  return useInvalidatingMutation(['items'], (draft: ItemDraft) =>
+    items.save(draft),
+  );
 }
 
 export function useDuplicateItem() {
   const {items} = useRepositories();
-  return useItemMutation(
+  return useInvalidatingMutation(
+    ['items'],
     ({id, ...changes}: {id: string; title: string; learnerId: string | null}) =>
       items.duplicate(id, changes),
   );
@@ -64,5 +57,7 @@ export function useDuplicateItem() {
 
 export function useDeleteItem() {
   const {items} = useRepositories();
-  return useItemMutation((itemId: string) => items.delete(itemId));
+  return useInvalidatingMutation(['items'], (itemId: string) =>
+    items.delete(itemId),
+  );
 }

@@ -3,6 +3,7 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {usePreferences} from '../context/PreferencesContext';
 import {useRepositories} from '../context/RepositoriesContext';
 import type {Learner} from '../domain/records';
+import {useInvalidatingMutation} from './useInvalidatingMutation';
 
 export function useLearners() {
   const {learners} = useRepositories();
@@ -16,12 +17,10 @@ export function useActiveLearnerId(): string | null {
 
 export function useSaveLearner() {
   const {learners} = useRepositories();
-  const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: (learner: Learner) => learners.save(learner),
-    onSuccess: () => queryClient.invalidateQueries({queryKey: ['learners']}),
-  });
+  return useInvalidatingMutation(['learners'], (learner: Learner) =>
+    learners.save(learner),
+  );
 }
 
 export function useDeleteLearner() {

@@ -28,7 +28,7 @@ export function usePhotoImport() {
   const isCanceled = useRef(false);
 
   const {mutateAsync: storePhotos} = useInvalidatingMutation(
-    'images',
+    ['images'],
     async ({source, photos}: PickedPhotos) => {
       const addedImages: ImageEntry[] = [];
       const errors: unknown[] = [];

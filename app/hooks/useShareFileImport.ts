@@ -36,7 +36,7 @@ export function useShareFileImport() {
     return transfer.runTransfer(options =>
       importShareFile(files, repositories, document, {
         ...options,
-        formatCopyTitle: title => title + t('items.copySuffix'),
+        copySuffix: t('items.copySuffix'),
         confirmImport: manifest =>
           new Promise(resolve => {
             const answer = (isConfirmed: boolean) => {

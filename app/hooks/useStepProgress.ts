@@ -1,8 +1,9 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 
 import {useRepositories} from '../context/RepositoriesContext';
 import type {Schedule, StepProgress} from '../domain/records';
 import {indexProgress} from '../domain/scheduleProgress';
+import {useInvalidatingMutation} from './useInvalidatingMutation';
 import {useIsScreenActive} from './useIsScreenActive';
 import {useActiveLearnerId} from './useLearners';
 
@@ -36,20 +37,10 @@ export function useScheduleInProgress() {
   });
 }
 
-function useProgressMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<unknown>,
-) {
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({queryKey: PROGRESS_KEY}),
-  });
-}
-
 export function useSetStepProgress() {
   const {stepProgress} = useRepositories();
-  return useProgressMutation(
+  return useInvalidatingMutation(
+    PROGRESS_KEY,
     ({
       scheduleId,
       ...step
@@ -60,7 +51,7 @@ export function useSetStepProgress() {
 
 export function useResetStepProgress() {
   const {stepProgress} = useRepositories();
-  return useProgressMutation((scheduleId: string) =>
+  return useInvalidatingMutation(PROGRESS_KEY, (scheduleId: string) =>
     stepProgress.reset(scheduleId),
   );
 }

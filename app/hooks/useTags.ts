@@ -47,7 +47,7 @@ export function useSetImageTag(imageId: string) {
   const {tags} = useRepositories();
 
   return useInvalidatingMutation(
-    'images',
+    ['images'],
     async ({name, isSet}: {name: string; isSet: boolean}) => {
       const otherNames = (await tags.listForImage(imageId))
         .filter(tag => tag.id !== toTagKey(name))
@@ -63,12 +63,12 @@ export function useSetImageTag(imageId: string) {
 export function useRenameTag() {
   const {tags} = useRepositories();
   return useInvalidatingMutation(
-    'images',
+    ['images'],
     ({id, name}: {id: string; name: string}) => tags.rename(id, name),
   );
 }
 
 export function useDeleteTag() {
   const {tags} = useRepositories();
-  return useInvalidatingMutation('images', (id: string) => tags.delete(id));
+  return useInvalidatingMutation(['images'], (id: string) => tags.delete(id));
 }

@@ -1,7 +1,8 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 
 import {useRepositories} from '../context/RepositoriesContext';
 import type {TimerPreset} from '../domain/records';
+import {useInvalidatingMutation} from './useInvalidatingMutation';
 
 const queryKey = ['timerPresets'];
 
@@ -12,20 +13,16 @@ export function useTimerPresets() {
 
 export function useSaveTimerPreset() {
   const {timerPresets} = useRepositories();
-  const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: (preset: TimerPreset) => timerPresets.save(preset),
-    onSuccess: () => queryClient.invalidateQueries({queryKey}),
-  });
+  return useInvalidatingMutation(queryKey, (preset: TimerPreset) =>
+    timerPresets.save(preset),
+  );
 }
 
 export function useDeleteTimerPreset() {
   const {timerPresets} = useRepositories();
-  const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: (presetId: string) => timerPresets.delete(presetId),
-    onSuccess: () => queryClient.invalidateQueries({queryKey}),
-  });
+  return useInvalidatingMutation(queryKey, (presetId: string) =>
+    timerPresets.delete(presetId),
+  );
 }

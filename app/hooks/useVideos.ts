@@ -70,7 +70,7 @@ export function useVideo(videoId: string) {
 export function useRenameVideo() {
   const {videos} = useRepositories();
   return useInvalidatingMutation(
-    'videos',
+    ['videos'],
     ({id, title}: {id: string; title: string}) => videos.rename(id, title),
   );
 }

@@ -5,13 +5,13 @@ import {
   type BackupManager,
 } from '../../app/services/backup/backupManager';
 import type {BackupStatus} from '../../app/services/backup/backupStatus';
-import type {Job} from '../../app/services/backup/jobs';
+import type {Job} from '../../app/domain/backupJob';
 import {createSessionStore} from '../../app/services/backup/sessionStore';
 import {
   startMemoryServer,
   type MemoryServerOptions,
 } from '../../dev/server/memoryServer';
-import {formatCopyTitle, openTestLibrary} from '../database/testLibrary';
+import {copySuffix, openTestLibrary} from '../database/testLibrary';
 import {
   createFakeServices,
   type FakeServices,
@@ -49,7 +49,7 @@ async function createDevice(serverUrl: string, services: FakeServices) {
   const manager = createBackupManager(serverUrl, {
     services,
     repositories: library,
-    formatCopyTitle,
+    copySuffix,
     onLibraryChanged() {},
   });
   await manager.start();

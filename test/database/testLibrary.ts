@@ -14,7 +14,7 @@ type DraftOf<Kind> = Extract<ItemDraft, {kind: Kind}>;
 
 export type TestLibrary = Awaited<ReturnType<typeof openTestLibrary>>;
 
-export const formatCopyTitle = (title: string) => `${title} (copy)`;
+export const copySuffix = ' (copy)';
 
 export function buildEntry(id: string, fields: Partial<Entry> = {}): Entry {
   return {id, text: id, imageId: null, audioId: null, link: null, ...fields};
@@ -132,7 +132,7 @@ export async function openTestLibrary(services = createFakeServices()) {
     },
 
     mergeManifest: (manifest: Manifest, mode: MergeMode) =>
-      repositories.snapshots.merge(manifest, mode, formatCopyTitle),
+      repositories.snapshots.merge(manifest, mode, copySuffix),
   };
 }
 

@@ -9,7 +9,7 @@ import {
   type ImportOptions,
 } from '../../app/services/shareFile/importShareFile';
 import type {TransferOptions} from '../../app/services/shareFile/transferProgress';
-import {formatCopyTitle, type TestLibrary} from '../database/testLibrary';
+import {copySuffix, type TestLibrary} from '../database/testLibrary';
 
 const createTransferOptions = (): TransferOptions => ({
   signal: new AbortController().signal,
@@ -46,7 +46,7 @@ export function importBytes(
     {
       ...createTransferOptions(),
       confirmImport: async () => true,
-      formatCopyTitle,
+      copySuffix,
       ...options,
     },
   );

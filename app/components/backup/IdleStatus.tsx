@@ -7,10 +7,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useBackupStatus} from '../../context/BackupContext';
-import {
-  useDateTimeFormatter,
-  useNameListFormatter,
-} from '../../hooks/backup/useBackupFormatters';
+import {useDateTimeFormatter} from '../../hooks/backup/useDateTimeFormatter';
+import {useNameListFormatter} from '../../hooks/useNameListFormatter';
 import {useEnqueueJob} from '../../hooks/backup/useJobCommands';
 import {useRevisions} from '../../hooks/backup/useServerBackups';
 import {useStatusAnnouncement} from '../../hooks/backup/useStatusAnnouncement';

@@ -2,7 +2,7 @@ import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangl
 import {useTranslation} from 'react-i18next';
 
 import {useBackupManager} from '../../context/BackupContext';
-import {useNameListFormatter} from '../../hooks/backup/useBackupFormatters';
+import {useNameListFormatter} from '../../hooks/useNameListFormatter';
 import type {MergeReport} from '../../services/backup/jobs';
 import {Button} from '../Button';
 import {Dialog} from '../Dialog';

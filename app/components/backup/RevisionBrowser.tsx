@@ -4,7 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useDateTimeFormatter} from '../../hooks/backup/useBackupFormatters';
+import {useDateTimeFormatter} from '../../hooks/backup/useDateTimeFormatter';
 import {useRevisions} from '../../hooks/backup/useServerBackups';
 import type {AccountApi} from '../../services/api/accountApi';
 import type {Account} from '../../services/backup/backupStatus';

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import type {RecordCounts} from '../../domain/snapshot/snapshot';
-import {useDateTimeFormatter} from '../../hooks/backup/useBackupFormatters';
+import {useDateTimeFormatter} from '../../hooks/backup/useDateTimeFormatter';
 import {useEnqueueJob} from '../../hooks/backup/useJobCommands';
 import {useRevisionCounts} from '../../hooks/backup/useServerBackups';
 import type {AccountApi} from '../../services/api/accountApi';

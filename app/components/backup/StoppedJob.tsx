@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {useCancelJob, useEnqueueJob} from '../../hooks/backup/useJobCommands';
 import {useStatusAnnouncement} from '../../hooks/backup/useStatusAnnouncement';
 import type {JobState} from '../../services/backup/backupStatus';
-import type {Job} from '../../services/backup/jobs';
+import type {Job} from '../../domain/backupJob';
 import {Button} from '../Button';
 import {ButtonRow} from '../ButtonRow';
 import {StatusRow, type StatusRowProps} from './StatusRow';

@@ -1,10 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {ExportProgress} from '../../hooks/useExportPdf';
-import {AppText} from '../AppText';
-import {Button} from '../Button';
-import {Dialog} from '../Dialog';
-import {ProgressBar} from '../ProgressBar';
+import {ProgressDialog} from '../ProgressDialog';
 
 interface ExportProgressDialogProps {
   progress: ExportProgress;
@@ -28,19 +25,11 @@ export function ExportProgressDialog({
   const stepCount = pictureCount + 1;
 
   return (
-    <Dialog
+    <ProgressDialog
       title={t('export.progress.title')}
-      ignoresScrimPress
-      onClose={onCancel}>
-      <AppText color="secondaryText" align="center">
-        {label}
-      </AppText>
-      <ProgressBar
-        ratio={loadedCount / stepCount}
-        label={label}
-        color="accent"
-      />
-      <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />
-    </Dialog>
+      label={label}
+      ratio={loadedCount / stepCount}
+      onCancel={onCancel}
+    />
   );
 }

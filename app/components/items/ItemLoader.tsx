@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Item, ItemKind} from '../../domain/records';
 import {useItem} from '../../hooks/useItems';
-import {EmptyState} from '../EmptyState';
+import {MissingState} from '../MissingState';
 
 import {QueryContent} from '../QueryContent';
 import {Screen} from '../Screen';
@@ -42,15 +42,7 @@ export function ItemLoader<Kind extends ItemKind>({
   }
   return (
     <Frame title={t(`items.${itemKind}.name`)}>
-      <QueryContent query={itemQuery}>
-        {() => (
-          <EmptyState
-            imageIds={['magnifying-glass']}
-            title={t('items.missingTitle')}
-            message={t('items.missingMessage')}
-          />
-        )}
-      </QueryContent>
+      <QueryContent query={itemQuery}>{() => <MissingState />}</QueryContent>
     </Frame>
   );
 }

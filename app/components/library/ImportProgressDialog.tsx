@@ -1,10 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {ImportProgress} from '../../hooks/usePhotoImport';
-import {AppText} from '../AppText';
-import {Button} from '../Button';
-import {Dialog} from '../Dialog';
-import {ProgressBar} from '../ProgressBar';
+import {ProgressDialog} from '../ProgressDialog';
 
 interface ImportProgressDialogProps {
   progress: ImportProgress;
@@ -22,25 +19,11 @@ export function ImportProgressDialog({
   });
 
   return (
-    <Dialog
+    <ProgressDialog
       title={t('library.add.progressTitle')}
-      onClose={onCancel}
-      ignoresScrimPress>
-      <AppText color="secondaryText" align="center">
-        {label}
-      </AppText>
-      <ProgressBar
-        ratio={finishedCount / totalCount}
-        label={label}
-        color="accent"
-      />
-      {totalCount > 1 && (
-        <Button
-          variant="outline"
-          label={t('common.cancel')}
-          onPress={onCancel}
-        />
-      )}
-    </Dialog>
+      label={label}
+      ratio={finishedCount / totalCount}
+      onCancel={onCancel}
+    />
   );
 }

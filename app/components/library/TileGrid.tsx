@@ -5,11 +5,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {usePreferences} from '../../context/PreferencesContext';
 import {getColumnCount} from '../../domain/library';
+import {useIsTablet} from '../../hooks/useIsTablet';
 import {spacing} from '../../styles/metrics';
 
 const CELL_PADDING = 5;
 const GRID_PADDING = spacing.lg - CELL_PADDING;
-const MIN_TABLET_EDGE = 600;
 
 /** How much taller than wide a cell is, to make room for its caption. */
 const CAPTION_ALLOWANCE = 16;
@@ -29,16 +29,13 @@ export function TileGrid<Tile extends {id: string}>({
   scrollResetKey,
 }: TileGridProps<Tile>) {
   const {gridDensity} = usePreferences().preferences;
-  const {width, height} = useWindowDimensions();
+  const {width} = useWindowDimensions();
+  const isTablet = useIsTablet();
   const insets = useSafeAreaInsets();
   const list = useRef<FlashListRef<Tile>>(null);
 
   const gridWidth = width - insets.left - insets.right - 2 * GRID_PADDING;
-  const columnCount = getColumnCount(
-    gridWidth,
-    gridDensity,
-    Math.min(width, height) >= MIN_TABLET_EDGE,
-  );
+  const columnCount = getColumnCount(gridWidth, gridDensity, isTablet);
   const cellHeight = Math.round(gridWidth / columnCount) + CAPTION_ALLOWANCE;
 
   useEffect(() => {

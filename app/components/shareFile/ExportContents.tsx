@@ -3,12 +3,14 @@ import {faBoxOpen} from '@fortawesome/free-solid-svg-icons/faBoxOpen';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {BYTES_PER_MEGABYTE} from '../../constants/limits';
 import {sumByteCounts} from '../../domain/shareFile/format';
 import {
   COLLECTION_NAMES,
   countRecords,
-  findMediaOwnerName,
+  listOwnerNames,
 } from '../../domain/snapshot/snapshot';
+import {useNameListFormatter} from '../../hooks/useNameListFormatter';
 import type {ExportPlan} from '../../services/shareFile/exportShareFile';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
@@ -16,26 +18,16 @@ import {Row} from '../Row';
 import {OutcomeMessage} from './OutcomeMessage';
 import {RecordCountList} from './RecordCountList';
 
-const BYTES_PER_MEGABYTE = 1_000_000;
-const MAX_NAMED_FILE_COUNT = 5;
-
 interface ExportContentsProps {
   plan: ExportPlan;
   onShare: () => void;
   onClose: () => void;
 }
 
-function listMissingNames({manifest, missingPaths}: ExportPlan): string {
-  const names = missingPaths
-    .slice(0, MAX_NAMED_FILE_COUNT)
-    .map(path => findMediaOwnerName(manifest.records, path));
-  const ellipsis = missingPaths.length > MAX_NAMED_FILE_COUNT ? '…' : '';
-  return [...new Set(names)].join(', ') + ellipsis;
-}
-
 /** Shows what a share file will hold, before it is made. */
 export function ExportContents({plan, onShare, onClose}: ExportContentsProps) {
   const {t} = useTranslation();
+  const formatNames = useNameListFormatter();
   const {records} = plan.manifest;
   const megabytes = sumByteCounts(plan.mediaFiles) / BYTES_PER_MEGABYTE;
 
@@ -66,7 +58,9 @@ export function ExportContents({plan, onShare, onClose}: ExportContentsProps) {
       <RecordCountList counts={countRecords(records)} />
       {plan.missingPaths.length > 0 && (
         <AppText variant="label" color="danger">
-          {t('shareFile.export.missing', {names: listMissingNames(plan)})}
+          {t('shareFile.export.missing', {
+            names: formatNames(listOwnerNames(records, plan.missingPaths)),
+          })}
         </AppText>
       )}
       <AppText variant="label" color="secondaryText">

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {useTheme} from '../../context/ThemeContext';
 import {ZONE_SHARES, type VolumeZone} from '../../domain/speech/volume';
+import {useIsTablet} from '../../hooks/useIsTablet';
 import {radii, spacing, TRANSITION_MS} from '../../styles/metrics';
 import {AppText} from '../AppText';
 import {Picture} from '../Picture';
@@ -14,9 +15,6 @@ export const zoneStyles = {
   tooQuiet: {imageId: 'mouse', color: 'accent'},
 } as const;
 
-/** From this shorter window edge, as on a tablet, the labels are larger. */
-const LARGE_WINDOW_EDGE = 600;
-
 interface ZoneCardProps {
   zone: VolumeZone;
   /** While this is null, the middle card reads "Listening". */
@@ -26,7 +24,7 @@ interface ZoneCardProps {
 export function ZoneCard({zone, currentZone}: ZoneCardProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {width, height} = useWindowDimensions();
+  const isTablet = useIsTablet();
   const isMiddle = zone === 'justRight';
   const standardVariant = isMiddle ? 'title' : 'subtitle';
   const isListening = isMiddle && currentZone === null;
@@ -63,11 +61,7 @@ export function ZoneCard({zone, currentZone}: ZoneCardProps) {
         <AppText
           role={isStatus ? 'status' : undefined}
           aria-hidden={!isStatus}
-          variant={
-            Math.min(width, height) >= LARGE_WINDOW_EDGE
-              ? 'heading'
-              : standardVariant
-          }
+          variant={isTablet ? 'heading' : standardVariant}
           weight={isCurrent ? 'bold' : 'medium'}
           color={isCurrent ? 'text' : 'secondaryText'}
           maxFontSizeMultiplier={1.3}

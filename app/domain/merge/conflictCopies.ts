@@ -1,4 +1,4 @@
-import {MAX_TITLE_LENGTH} from '../../constants/limits';
+import {appendTitleSuffix} from '../items';
 import {COLLECTIONS} from '../snapshot/collections';
 import {
   getRecordKey,
@@ -13,12 +13,11 @@ import {
   type ItemWithProgress,
   type Snapshot,
 } from '../snapshot/snapshot';
-import {countCodePoints, truncateText} from '../text';
 
 export interface CopyOptions {
   createId(): string;
   /** Marks a title as that of a copy, in the caregiver's language. */
-  formatCopyTitle(title: string): string;
+  copySuffix: string;
 }
 
 /**
@@ -32,12 +31,6 @@ export const COPYABLE_COLLECTIONS: ReadonlySet<CollectionName> = new Set([
   'timerPresets',
   'voicePairs',
 ]);
-
-/** Shortens `title` so that the copy marker fits within the title limit. */
-function createCopyTitle(title: string, {formatCopyTitle}: CopyOptions) {
-  const markerLength = countCodePoints(formatCopyTitle(''));
-  return formatCopyTitle(truncateText(title, MAX_TITLE_LENGTH - markerLength));
-}
 
 function renewEntryIds(
   item: ItemWithProgress,
@@ -56,19 +49,26 @@ function renewEntryIds(
 }
 
 function markAsCopies(records: Snapshot, options: CopyOptions): Snapshot {
-  const mark = (title: string) => createCopyTitle(title, options);
+  const appendCopySuffix = (title: string) =>
+    appendTitleSuffix(title, options.copySuffix);
   return {
     ...EMPTY_SNAPSHOT,
     items: records.items.map(item => ({
       ...renewEntryIds(item, options),
-      title: mark(item.title),
+      title: appendCopySuffix(item.title),
     })),
-    images: records.images.map(image => ({...image, name: mark(image.name)})),
-    videos: records.videos.map(video => ({...video, title: mark(video.title)})),
+    images: records.images.map(image => ({
+      ...image,
+      name: appendCopySuffix(image.name),
+    })),
+    videos: records.videos.map(video => ({
+      ...video,
+      title: appendCopySuffix(video.title),
+    })),
     timerPresets: records.timerPresets,
     voicePairs: records.voicePairs.map(pair => ({
       ...pair,
-      phrase: mark(pair.phrase),
+      phrase: appendCopySuffix(pair.phrase),
     })),
   };
 }

@@ -1,12 +1,12 @@
+import {MAX_MEDIA_BYTE_COUNT} from '../../constants/limits';
+
 export const SHARE_FILE_EXTENSION = 'steplight';
 export const MANIFEST_ENTRY_NAME = 'steplight.json';
 
 export const MAX_MANIFEST_BYTE_COUNT = 32 * 1024 ** 2;
-/** The server's limit for one file, so that whatever is imported can be backed up. */
-export const MAX_MEDIA_BYTE_COUNT = 1024 ** 3;
 /** With the two limits on totals, a share file never needs ZIP64. */
-export const MAX_TOTAL_BYTE_COUNT = 4_000_000_000;
-export const MAX_MEDIA_COUNT = 30_000;
+const MAX_TOTAL_BYTE_COUNT = 4_000_000_000;
+const MAX_MEDIA_COUNT = 30_000;
 
 export type ShareFileErrorReason =
   'wrongFormat' | 'damaged' | 'newer' | 'tooLarge' | 'unsafePath';

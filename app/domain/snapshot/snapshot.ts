@@ -74,28 +74,39 @@ export function listMediaPaths(snapshot: Snapshot): string[] {
   return [...new Set(paths.filter(path => path !== null))];
 }
 
-/** The name under which a caregiver knows the record that uses `path`. */
-export function findMediaOwnerName(
-  snapshot: Snapshot,
-  path: string,
-): string | null {
-  const clips = snapshot.audioClips.filter(clip => clip.path === path);
-  const isClipId = (id: string | null) => clips.some(clip => clip.id === id);
+/** The distinct names under which a caregiver knows the records that use `paths`. */
+export function listOwnerNames(snapshot: Snapshot, paths: string[]): string[] {
+  const pathSet = new Set<string | null>(paths);
+  const clipIds = new Set<string | null>(
+    snapshot.audioClips
+      .filter(clip => pathSet.has(clip.path))
+      .map(clip => clip.id),
+  );
 
-  const image = snapshot.images.find(
-    record => record.path === path || record.thumbnailPath === path,
-  );
-  const video = snapshot.videos.find(
-    record => record.path === path || record.posterPath === path,
-  );
-  const item = snapshot.items.find(record =>
-    record.entries.some(entry => isClipId(entry.audioId)),
-  );
-  const pair = snapshot.voicePairs.find(
-    record =>
-      isClipId(record.teacherAudioId) || isClipId(record.studentAudioId),
-  );
-  return image?.name ?? video?.title ?? item?.title ?? pair?.phrase ?? null;
+  return [
+    ...new Set([
+      ...snapshot.images
+        .filter(
+          image => pathSet.has(image.path) || pathSet.has(image.thumbnailPath),
+        )
+        .map(image => image.name),
+      ...snapshot.videos
+        .filter(
+          video => pathSet.has(video.path) || pathSet.has(video.posterPath),
+        )
+        .map(video => video.title),
+      ...snapshot.items
+        .filter(item => item.entries.some(entry => clipIds.has(entry.audioId)))
+        .map(item => item.title),
+      ...snapshot.voicePairs
+        .filter(
+          pair =>
+            clipIds.has(pair.teacherAudioId) ||
+            clipIds.has(pair.studentAudioId),
+        )
+        .map(pair => pair.phrase),
+    ]),
+  ];
 }
 
 export interface RecordCounts {

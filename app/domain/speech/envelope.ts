@@ -1,6 +1,6 @@
 import {convertPowerToDb, measurePower} from '../audio/level';
 
-export const ENVELOPE_WINDOW_MS = 20;
+const ENVELOPE_WINDOW_MS = 20;
 
 /** Speech starts and ends with this many windows at or above this share of the peak. */
 const SPEECH_RUN_LENGTH = 3;

@@ -48,7 +48,7 @@ export function getTempoReading(
   return {bpm, deviationBpm, pace: deviationBpm > 0 ? 'faster' : 'slower'};
 }
 
-export function getBeatIntervalMs(bpm: number): number {
+function getBeatIntervalMs(bpm: number): number {
   return MS_PER_MINUTE / bpm;
 }
 

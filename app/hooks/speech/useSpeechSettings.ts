@@ -1,4 +1,4 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 
 import {useRepositories} from '../../context/RepositoriesContext';
 import type {TempoSettings} from '../../domain/records';
@@ -7,6 +7,7 @@ import {
   DEFAULT_THRESHOLDS,
   type VolumeThresholds,
 } from '../../domain/speech/volume';
+import {useInvalidatingMutation} from '../useInvalidatingMutation';
 import {useActiveLearnerId} from '../useLearners';
 
 /** The active learner's thresholds, else everyone's, else the defaults. */
@@ -24,14 +25,12 @@ export function useVolumeThresholds() {
 export function useSaveVolumeThresholds() {
   const {volumeSettings} = useRepositories();
   const learnerId = useActiveLearnerId();
-  const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: ({lowDb, highDb}: VolumeThresholds) =>
+  return useInvalidatingMutation(
+    ['volumeSettings'],
+    ({lowDb, highDb}: VolumeThresholds) =>
       volumeSettings.save({learnerId, lowDb, highDb}),
-    onSuccess: () =>
-      queryClient.invalidateQueries({queryKey: ['volumeSettings']}),
-  });
+  );
 }
 
 export function useTempoSettings() {
@@ -48,11 +47,8 @@ export function useTempoSettings() {
 
 export function useSaveTempoSettings() {
   const {tempoSettings} = useRepositories();
-  const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: (settings: TempoSettings) => tempoSettings.save(settings),
-    onSuccess: () =>
-      queryClient.invalidateQueries({queryKey: ['tempoSettings']}),
-  });
+  return useInvalidatingMutation(['tempoSettings'], (settings: TempoSettings) =>
+    tempoSettings.save(settings),
+  );
 }

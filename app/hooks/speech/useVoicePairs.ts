@@ -1,7 +1,8 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 
 import {useRepositories} from '../../context/RepositoriesContext';
 import type {VoiceMatchPair} from '../../domain/records';
+import {useInvalidatingMutation} from '../useInvalidatingMutation';
 import {useActiveLearnerId} from '../useLearners';
 
 /** The active learner's and everyone's pairs, newest first. */
@@ -17,21 +18,17 @@ export function useVoicePairs() {
 
 export function useSaveVoicePair() {
   const {voicePairs} = useRepositories();
-  const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: (pair: Omit<VoiceMatchPair, 'createdAt'>) =>
-      voicePairs.save(pair),
-    onSuccess: () => queryClient.invalidateQueries({queryKey: ['voicePairs']}),
-  });
+  return useInvalidatingMutation(
+    ['voicePairs'],
+    (pair: Omit<VoiceMatchPair, 'createdAt'>) => voicePairs.save(pair),
+  );
 }
 
 export function useDeleteVoicePair() {
   const {voicePairs} = useRepositories();
-  const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: (pairId: string) => voicePairs.delete(pairId),
-    onSuccess: () => queryClient.invalidateQueries({queryKey: ['voicePairs']}),
-  });
+  return useInvalidatingMutation(['voicePairs'], (pairId: string) =>
+    voicePairs.delete(pairId),
+  );
 }

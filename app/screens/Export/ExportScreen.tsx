@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ExportForm} from '../../components/export/ExportForm';
-import {MissingState} from '../../components/library/MissingState';
+import {MissingState} from '../../components/MissingState';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {useItem} from '../../hooks/useItems';

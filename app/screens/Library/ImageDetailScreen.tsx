@@ -2,7 +2,7 @@ import type {StaticScreenProps} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {ImageDetail} from '../../components/library/ImageDetail';
-import {MissingState} from '../../components/library/MissingState';
+import {MissingState} from '../../components/MissingState';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {useImageDetail} from '../../hooks/useImageDetail';

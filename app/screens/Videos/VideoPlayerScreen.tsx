@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ErrorState} from '../../components/ErrorState';
-import {MissingState} from '../../components/library/MissingState';
+import {MissingState} from '../../components/MissingState';
 import {PlayerScreen} from '../../components/lock/PlayerScreen';
 import {QueryContent} from '../../components/QueryContent';
 import {VideoPlaybackView} from '../../components/videos/VideoPlaybackView';

@@ -4,7 +4,7 @@ import {createSignInApi} from '../api/signInApi';
 import {createBackupJournal} from './backupJournal';
 import {createStatusStore} from './backupStatus';
 import {createJobRunner, type JobRunnerOptions} from './jobRunner';
-import type {Job} from './jobs';
+import type {Job} from '../../domain/backupJob';
 import {createSessionStore, type Session} from './sessionStore';
 
 export type BackupManager = ReturnType<typeof createBackupManager>;

@@ -1,7 +1,8 @@
 import type {Unsubscribe} from '../device/Device';
 import type {AccountApi} from '../api/accountApi';
 import type {FailureReason} from './failures';
-import type {FileProgress, Job, MergeReport} from './jobs';
+import type {Job} from '../../domain/backupJob';
+import type {FileProgress, MergeReport} from './jobs';
 
 export interface Account {
   accountId: string;

@@ -4,14 +4,15 @@ import type {Services} from '../Services';
 import type {BackupJournal} from './backupJournal';
 import type {JobState, StatusStore} from './backupStatus';
 import {getFailureReason, StaleBaseError} from './failures';
-import type {Job, JobContext} from './jobs';
+import type {Job} from '../../domain/backupJob';
+import type {JobContext} from './jobs';
 import {runBackup} from './runBackup';
 import {runRestore} from './runRestore';
 import {runWithRetries} from './runWithRetries';
 
 export interface JobRunnerOptions extends Pick<
   JobContext,
-  'repositories' | 'formatCopyTitle'
+  'repositories' | 'copySuffix'
 > {
   services: Services;
   /** Runs after each merge. */
@@ -23,7 +24,7 @@ export interface JobRunnerOptions extends Pick<
  * queue here only by succeeding, so a stopped or failed one can be resumed.
  */
 export function createJobRunner(
-  {services, repositories, formatCopyTitle, onLibraryChanged}: JobRunnerOptions,
+  {services, repositories, copySuffix, onLibraryChanged}: JobRunnerOptions,
   journal: BackupJournal,
   {updateStatus}: StatusStore,
 ) {
@@ -57,7 +58,7 @@ export function createJobRunner(
       api,
       journal,
       signal,
-      formatCopyTitle,
+      copySuffix,
       onProgress: progress =>
         updateStatus({jobState: {stage: 'running', job, progress}}),
       onFileTransferred: resetBackoff,

@@ -4,12 +4,6 @@ import type {AccountApi} from '../api/accountApi';
 import type {Services} from '../Services';
 import type {BackupJournal} from './backupJournal';
 
-export type Job =
-  /** `mayMerge`: the caregiver has agreed to add a newer backup to the device first. */
-  | {type: 'backup'; mayMerge?: boolean}
-  /** A null `revision` restores the current one. */
-  | {type: 'restore'; revision: string | null};
-
 export interface FileProgress {
   direction: 'upload' | 'download';
   completedCount: number;
@@ -33,7 +27,7 @@ export interface JobContext {
   signal: AbortSignal;
   /** The number of files in transfer at once. Defaults to 4. */
   concurrency?: number;
-  formatCopyTitle(title: string): string;
+  copySuffix: string;
   onProgress(progress: FileProgress): void;
   /** Runs for each file that a later attempt will not transfer again. */
   onFileTransferred(): void;

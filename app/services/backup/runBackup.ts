@@ -1,11 +1,11 @@
 import {createManifest} from '../../domain/snapshot/manifest';
-import {listMediaPaths} from '../../domain/snapshot/snapshot';
+import {listOwnerNames, listMediaPaths} from '../../domain/snapshot/snapshot';
 import {hasStatus} from '../api/errors';
 import {StaleBaseError} from './failures';
 import {fetchCurrentRevision} from './fetchCurrentRevision';
 import type {JobContext} from './jobs';
 import {downloadAndMerge} from './runRestore';
-import {listOwnerNames, transferFiles} from './transferFiles';
+import {transferFiles} from './transferFiles';
 import {uploadFile} from './uploadFile';
 
 /** Bounds the uploads to a server that keeps reporting the same files as missing. */

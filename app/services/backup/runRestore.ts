@@ -1,10 +1,11 @@
 import type {MergeMode} from '../../domain/merge/mergeSnapshots';
 import {listManifestPaths, type Manifest} from '../../domain/snapshot/manifest';
+import {listOwnerNames} from '../../domain/snapshot/snapshot';
 import {assertNotAborted} from '../shareFile/transferProgress';
 import {downloadFile} from './downloadFile';
 import {fetchCurrentRevision} from './fetchCurrentRevision';
 import type {JobContext} from './jobs';
-import {listOwnerNames, transferFiles} from './transferFiles';
+import {transferFiles} from './transferFiles';
 
 /** Changes no record until every file that the server has is on the device. */
 export async function downloadAndMerge(
@@ -12,7 +13,7 @@ export async function downloadAndMerge(
   manifest: Manifest,
   mode: MergeMode,
 ): Promise<void> {
-  const {repositories, signal, formatCopyTitle, onMerged} = context;
+  const {repositories, signal, copySuffix, onMerged} = context;
   const missingPaths = await repositories.media.listMissingPaths(
     listManifestPaths(manifest),
   );
@@ -24,11 +25,7 @@ export async function downloadAndMerge(
   );
   assertNotAborted(signal);
   onMerged({
-    summary: await repositories.snapshots.merge(
-      manifest,
-      mode,
-      formatCopyTitle,
-    ),
+    summary: await repositories.snapshots.merge(manifest, mode, copySuffix),
     skippedNames: listOwnerNames(manifest.records, skippedPaths),
   });
 }

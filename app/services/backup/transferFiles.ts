@@ -1,13 +1,9 @@
 import pLimit from 'p-limit';
-import {
-  findMediaOwnerName,
-  type Snapshot,
-} from '../../domain/snapshot/snapshot';
+import {BYTES_PER_MEGABYTE} from '../../constants/limits';
 import {assertNotAborted} from '../shareFile/transferProgress';
 import type {FileProgress, JobContext} from './jobs';
 
 const DEFAULT_CONCURRENCY = 4;
-const BYTES_PER_MEGABYTE = 1e6;
 
 /** Resolves with `skipped` for a file that no retry could transfer. */
 export type FileTransfer = (
@@ -74,10 +70,4 @@ export async function transferFiles(
     throw errors[0];
   }
   return skippedPaths;
-}
-
-/** The distinct names of the records that use `paths`. */
-export function listOwnerNames(snapshot: Snapshot, paths: string[]): string[] {
-  const names = paths.map(path => findMediaOwnerName(snapshot, path));
-  return [...new Set(names.filter(name => name !== null))];
 }

@@ -1,16 +1,14 @@
+import {MAX_MEDIA_BYTE_COUNT} from '../../constants/limits';
 import {getRemoteKey} from '../../domain/snapshot/mediaPath';
 import {ApiError, hasStatus, NetworkError} from '../api/errors';
 import type {FileStore} from '../files/FileStore';
 import {assertNotAborted} from '../shareFile/transferProgress';
 import type {FileTransfer} from './transferFiles';
 
-/** The server's limit. It may drop a larger upload before its 413 can be read. */
-const MAX_FILE_BYTE_COUNT = 2 ** 30;
-
 async function isUploadable(files: FileStore, path: string): Promise<boolean> {
   return (
     (await files.hasFile(path)) &&
-    (await files.getByteCount(path)) <= MAX_FILE_BYTE_COUNT
+    (await files.getByteCount(path)) <= MAX_MEDIA_BYTE_COUNT
   );
 }
 

@@ -41,7 +41,7 @@ const MAX_ARCHIVE_BYTE_COUNT = 2 ** 32 - 1;
 export interface ImportOptions extends TransferOptions {
   /** Runs once the manifest is valid, before any media is read. */
   confirmImport(manifest: Manifest): Promise<boolean>;
-  formatCopyTitle(title: string): string;
+  copySuffix: string;
 }
 
 /** `path` comes from the validated manifest: an entry's own name is never written to. */
@@ -139,7 +139,7 @@ async function importArchive(
   return snapshots.merge(
     {...manifest, records},
     'import',
-    options.formatCopyTitle,
+    options.copySuffix,
     stagedFiles,
   );
 }

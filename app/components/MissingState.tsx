@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '../EmptyState';
+import {EmptyState} from './EmptyState';
 
-/** Stands in for a picture or video that has been deleted. */
+/** Stands in for an item, picture or video that has been deleted. */
 export function MissingState() {
   const {t} = useTranslation();
 

@@ -72,7 +72,12 @@ export function StepPicture({
           </View>
         )}
       </Touchable>
-      <View style={[styles.badge, isBadgeFilled && styles.filledBadge]}>
+      <View
+        style={[
+          styles.badge,
+          isBadgeFilled && styles.filledBadge,
+          !isLarge && styles.smallBadge,
+        ]}>
         <AppText
           variant={isLarge ? 'button' : 'caption'}
           weight="semibold"
@@ -118,6 +123,12 @@ const createStyles = ({colors}: Theme) =>
       backgroundColor: colors.fill,
     },
     stackedCorner: {flexDirection: 'column-reverse'},
+    smallBadge: {
+      top: spacing.xs,
+      left: spacing.xs,
+      paddingHorizontal: 6,
+      paddingVertical: 0,
+    },
     badgeText: {color: pictureColors.foreground},
     filledBadgeText: {color: colors.onFill},
     corner: {

@@ -57,6 +57,16 @@ module.exports = defineConfig([
         'error',
         {allowInterfaces: 'with-single-extends'},
       ],
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external'],
+            ['parent', 'sibling', 'index'],
+          ],
+          'newlines-between': 'always',
+        },
+      ],
       // tsc checks these, and they parse every imported package.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

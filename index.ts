@@ -1,5 +1,6 @@
 import {registerRootComponent} from 'expo';
 import {createElement} from 'react';
+
 import {App} from './app/App';
 import {createPhoneServices} from './app/services/createPhoneServices';
 

@@ -1,4 +1,5 @@
 import {defineConfig} from '@playwright/test';
+
 import {CHROMIUM_ARGUMENTS, findChromium} from './test/e2e/support/chromium';
 
 // Playwright empties its output directory at start, so concurrent runs each need their own.

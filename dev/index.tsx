@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import {registerRootComponent} from 'expo';
+
 import {App} from '../app/App';
 import {keepCoveredScreenLayout} from './keepCoveredScreenLayout';
 import {prepareScenario} from './scenarios/prepareScenario';

@@ -2,7 +2,6 @@ import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
-
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {useStyles} from '../context/ThemeContext';

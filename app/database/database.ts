@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+
 import type {SqlConnection} from '../services/sqlite/Sqlite';
 
 export type DatabaseTask<Result> = (sql: SqlConnection) => Promise<Result>;

@@ -9,7 +9,6 @@ import type {
   Story,
 } from '../domain/records';
 import {getItemContent} from '../domain/snapshot/collections';
-
 import type {SqlConnection, SqlValue} from '../services/sqlite/Sqlite';
 import {RecordNotFoundError} from './errors';
 import {clearLinksTo, readItem, readProgress, writeItems} from './itemQueries';

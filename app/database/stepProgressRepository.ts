@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+
 import type {Schedule, StepProgress} from '../domain/records';
 import type {SqlConnection} from '../services/sqlite/Sqlite';
 import {readItem, updateInProgressAt} from './itemQueries';

@@ -1,5 +1,6 @@
 import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
+
 import type {AudioPlayer} from './audio/AudioPlayer';
 import type {Microphone} from './audio/Microphone';
 import type {Speech} from './audio/Speech';

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import * as SplashScreen from 'expo-splash-screen';
+
 import clickSound from '../../assets/sounds/click.wav';
 import {resolveServerUrl} from '../config/serverUrl';
 import {createServerServices} from './api/createServerServices';

@@ -1,5 +1,6 @@
 import {userInfo} from 'node:os';
 import {Client, DatabaseError, escapeIdentifier} from 'pg';
+
 import {readDevelopmentVariables} from './environment';
 
 const UNKNOWN_DATABASE_CODE = '3D000';

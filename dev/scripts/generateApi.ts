@@ -1,5 +1,6 @@
 import {readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+
 import {SERVER_DIRECTORY} from './environment';
 import {runCargo, runCommand, runScript} from './runCommand';
 

@@ -1,4 +1,5 @@
 import {spawnSync} from 'node:child_process';
+
 import {PROJECT_DIRECTORY, SERVER_DIRECTORY} from './environment';
 
 interface CommandOptions {

@@ -1,4 +1,5 @@
 import {networkInterfaces} from 'node:os';
+
 import {PROJECT_DIRECTORY, readDevelopmentVariables} from './environment';
 import {EXPO_VARIABLES, runScript} from './runCommand';
 

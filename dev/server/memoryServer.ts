@@ -7,7 +7,6 @@ import {
 import type {AddressInfo} from 'node:net';
 import {buffer} from 'node:stream/consumers';
 import {setTimeout as sleep} from 'node:timers/promises';
-
 import {WebSocketServer} from 'ws';
 
 import {createCodeInbox} from '../smtp/codeInbox';

@@ -1,4 +1,5 @@
 import {fromByteArray} from 'base64-js';
+
 import {DiskFullError} from '../../app/services/files/DiskFullError';
 import type {FileStore} from '../../app/services/files/FileStore';
 import {BlobDatabase} from './BlobDatabase';

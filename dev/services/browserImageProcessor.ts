@@ -1,4 +1,5 @@
 import {fromByteArray} from 'base64-js';
+
 import type {FileStore} from '../../app/services/files/FileStore';
 import {
   IMAGE_QUALITY,

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import {resolveServerUrl} from '../../app/config/serverUrl';
 import {createServerServices} from '../../app/services/api/createServerServices';
 import {createPhoneSpeech} from '../../app/services/audio/phoneSpeech';

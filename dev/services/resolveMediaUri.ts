@@ -1,4 +1,5 @@
 import {Asset} from 'expo-asset';
+
 import type {MediaSource} from '../../app/services/media/MediaSource';
 
 export function resolveMediaUri(source: MediaSource): string {

@@ -1,5 +1,6 @@
 import {Buffer} from 'node:buffer';
 import {randomUUID} from 'node:crypto';
+
 import {
   EMPTY_SNAPSHOT,
   listMediaPaths,

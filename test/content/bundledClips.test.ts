@@ -1,6 +1,7 @@
 import {readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+
 import {bundledClips} from '../../app/content/bundledClips';
 import {getStarterImage} from '../../app/content/starterImages';
 import {clips as timelines} from '../../tools/clips';

@@ -1,5 +1,6 @@
 import {readdirSync, statSync} from 'node:fs';
 import path from 'node:path';
+
 import {
   getStarterImage,
   getStarterImageSource,

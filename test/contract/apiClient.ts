@@ -1,6 +1,5 @@
 import {createHash, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-
 import {WebSocket} from 'ws';
 
 import type {Schemas} from '../../dev/server/http';

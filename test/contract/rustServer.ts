@@ -4,7 +4,6 @@ import {once} from 'node:events';
 import {mkdtemp, readdir, rm} from 'node:fs/promises';
 import {tmpdir, userInfo} from 'node:os';
 import path from 'node:path';
-
 import {Client} from 'pg';
 
 import {startSmtpSink} from '../../dev/smtp/smtpSink';

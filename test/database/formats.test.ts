@@ -1,6 +1,7 @@
 import {copyFileSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+
 import {parseManifest} from '../../app/domain/snapshot/manifest';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {FakeSqlite} from '../fakes/FakeSqlite';

@@ -1,4 +1,5 @@
 import {Buffer} from 'node:buffer';
+
 import type {ItemDraft} from '../../app/database/itemRepository';
 import {openRepositories} from '../../app/database/repositories';
 import type {MergeMode} from '../../app/domain/merge/mergeSnapshots';

@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {expect, type Page} from '@playwright/test';
 import {strFromU8, unzipSync} from 'fflate';
+
 import {parseManifest} from '../../app/domain/snapshot/manifest';
 import {
   COLLECTION_NAMES,

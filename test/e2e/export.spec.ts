@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+
 import {clickControl} from './support/controls';
 import {openPreview} from './support/openPreview';
 import {test} from './support/previewTest';

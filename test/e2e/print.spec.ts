@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {expect, test} from '@playwright/test';
+
 import {
   MAX_CAPTION_LENGTH,
   MAX_PAGE_TEXT_LENGTH,

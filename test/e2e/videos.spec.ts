@@ -1,4 +1,5 @@
 import {expect, type Page} from '@playwright/test';
+
 import {clickButtons, clickControl, fillField} from './support/controls';
 import {openPreview} from './support/openPreview';
 import {test} from './support/previewTest';

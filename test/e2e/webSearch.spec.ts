@@ -1,6 +1,7 @@
 import {cp, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {expect} from '@playwright/test';
+
 import {PROJECT_DIRECTORY} from '../../dev/scripts/environment';
 import {startRustServer} from '../contract/rustServer';
 import {searchTheWeb} from './support/accountControls';

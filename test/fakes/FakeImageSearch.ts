@@ -1,4 +1,5 @@
 import {Buffer} from 'node:buffer';
+
 import type {Network} from '../../app/services/device/Device';
 import type {FileStore} from '../../app/services/files/FileStore';
 import type {

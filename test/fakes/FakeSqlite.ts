@@ -1,4 +1,5 @@
 import {DatabaseSync} from 'node:sqlite';
+
 import type {
   SqlConnection,
   Sqlite,

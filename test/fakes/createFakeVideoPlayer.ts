@@ -1,4 +1,5 @@
 import {createElement, useEffect, useImperativeHandle} from 'react';
+
 import type {VideoPlayerProps} from '../../app/services/video/VideoPlayerProps';
 
 export interface FakeVideoState {

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+
 import {ACADEMY_MODULES} from '../../app/content/academy/academyModules';
 import {clickButtons} from '../e2e/support/controls';
 import {captureScreen} from './support/captureScreen';

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+
 import {clickButtons, clickControl, waitForText} from '../e2e/support/controls';
 import {
   createCameraPhoto,

@@ -1,5 +1,6 @@
 import {Buffer} from 'node:buffer';
 import type {Page} from '@playwright/test';
+
 import {
   addSampleRecords,
   buildBoard,

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+
 import {joinSamples} from '../../app/domain/audio/level';
 import {clickButtons, clickControl, waitForText} from '../e2e/support/controls';
 import {SPEECH_FILE, writeMicrophoneFile} from '../e2e/support/microphoneFiles';

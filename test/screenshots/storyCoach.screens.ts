@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+
 import {captureScreen} from './support/captureScreen';
 
 const scenario = 'storyWithHints';

@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import {PROJECT_DIRECTORY} from '../../dev/scripts/environment';
 import {runCommand} from '../../dev/scripts/runCommand';
 import {startMemoryServer} from '../../dev/server/memoryServer';

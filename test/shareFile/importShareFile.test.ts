@@ -1,6 +1,7 @@
 import {Buffer} from 'node:buffer';
 import * as fc from 'fast-check';
 import {strToU8, zipSync} from 'fflate';
+
 import {ShareFileError} from '../../app/domain/shareFile/format';
 import {EMPTY_SNAPSHOT} from '../../app/domain/snapshot/snapshot';
 import {DiskFullError} from '../../app/services/files/DiskFullError';

@@ -1,4 +1,5 @@
 import {strFromU8, strToU8, unzipSync, zipSync, type Unzipped} from 'fflate';
+
 import type {Manifest} from '../../app/domain/snapshot/manifest';
 import {
   exportShareFile,

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+
 import {illustrations as topicIllustrations} from '../../tools/illustrations';
 import {
   ILLUSTRATION_SIZE,

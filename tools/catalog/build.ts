@@ -12,6 +12,7 @@ import {
 import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import pLimit from 'p-limit';
+
 import {encodeWebp} from '../starter/encodeWebp';
 import {assertUniqueIds, type ImageSource} from '../starter/imageSource';
 import {listCatalogSources} from './catalogSources';

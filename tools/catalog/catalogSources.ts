@@ -1,6 +1,7 @@
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import notoIconsByCode from '@iconify-json/noto/chars.json';
+
 import type {ImageEntry} from '../../app/domain/images';
 import starterIndex from '../../assets/starter/index.json';
 import {listPhotoSources} from '../photos/photos';

@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+
 import {readTable, splitList} from '../starter/readTable';
 
 /** A picture's description, shared by its Noto and OpenMoji drawings. */

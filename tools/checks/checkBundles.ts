@@ -1,5 +1,6 @@
 import {globSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+
 import {PROJECT_DIRECTORY} from '../../dev/scripts/environment';
 import {runExpo, runScript} from '../../dev/scripts/runCommand';
 

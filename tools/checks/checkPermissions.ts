@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+
 import {PROJECT_DIRECTORY} from '../../dev/scripts/environment';
 import {runExpo, runScript} from '../../dev/scripts/runCommand';
 import {dependencies} from '../../package.json';

@@ -3,6 +3,7 @@
 import {mkdirSync, statSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {format, resolveConfig} from 'prettier';
+
 import type {Clip} from './clip';
 import {registerFont, writePoster, writeVideo} from './encode';
 import {clips} from './index';

@@ -2,6 +2,7 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {pipeline} from 'node:stream/promises';
 import sharp from 'sharp';
+
 import type {Clip} from './clip';
 import {
   FRAME_HEIGHT,

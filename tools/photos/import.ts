@@ -3,6 +3,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+
 import {IMAGE_EDGE} from '../starter/encodeWebp';
 import {getPhotoPath, photoRows} from './photos';
 import {readQtResource} from './qtResources';

@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
+
 import {createSlug, type ImageSource} from '../starter/imageSource';
 import {readTable, splitList} from '../starter/readTable';
 

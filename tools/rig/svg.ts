@@ -3,6 +3,7 @@
  * the color); `fill…` and `stroke…` paint one flat color, for details.
  */
 import {createHash} from 'node:crypto';
+
 import {getOutlineColor, getShadowColor} from './colors';
 import type {Point} from './geometry';
 

@@ -2,6 +2,7 @@
 // fades in and no partial lies above 3 kHz.
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+
 import {encodeWav} from '../../app/domain/audio/wav';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/sounds');

@@ -10,6 +10,7 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import {format, resolveConfig} from 'prettier';
+
 import {createCreditsData} from './credits';
 import {assertUniqueIds} from './imageSource';
 import {listStarterSources} from './starterSources';

@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+
 import {getPhotoId, photoRows} from '../photos/photos';
 
 function readLicenseText(fileName: string): string {

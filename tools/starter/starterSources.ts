@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import type {Illustration} from '../illustrations/illustration';
 import {illustrations} from '../illustrations/index';
 import {listPhotoSources} from '../photos/photos';

@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import {encodeWebp} from './encodeWebp';
 import {createSlug, type ImageSource} from './imageSource';
 import {getNotoCharacter, NOTO_ATTRIBUTION, readNotoSvg} from './noto';

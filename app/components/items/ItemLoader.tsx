@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import type {Item, ItemKind} from '../../domain/records';
 import {useItem} from '../../hooks/useItems';
 import {MissingState} from '../MissingState';
-
 import {QueryContent} from '../QueryContent';
 import {Screen} from '../Screen';
 

@@ -4,10 +4,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {useStyles} from '../../context/ThemeContext';
 import type {Learner} from '../../domain/records';
-
 import {radii} from '../../styles/metrics';
 import type {Theme} from '../../styles/theme';
-
 import {Icon} from '../Icon';
 import {Thumbnail} from '../Picture';
 

@@ -1,5 +1,6 @@
 import {sha256} from '@noble/hashes/sha2';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils';
+
 import type {Manifest} from '../snapshot/manifest';
 import {indexRecords, type RecordKey} from '../snapshot/recordIndex';
 

@@ -1,4 +1,5 @@
 import {strFromU8} from 'fflate';
+
 import {ShareFileError} from './format';
 
 // fflate reads a central directory only from an archive held in memory, and its

@@ -1,4 +1,5 @@
 import {array, number, object, string, type ObjectSchema} from 'yup';
+
 import {findIntegrityViolation} from './integrity';
 import {getRemoteKey} from './mediaPath';
 import {listMediaPaths, type Snapshot} from './snapshot';

@@ -8,6 +8,7 @@ import {
   type ISchema,
   type ObjectSchema,
 } from 'yup';
+
 import {itemKinds} from '../../constants/itemKinds';
 import {
   MAX_STEPS_PER_SCREEN,
@@ -15,7 +16,6 @@ import {
   MIN_STEPS_PER_SCREEN,
 } from '../../constants/limits';
 import type {ItemKind} from '../records';
-
 import {MEDIA_PATH_PATTERN} from './mediaPath';
 import type {Snapshot} from './snapshot';
 import {toStorableText} from './storableText';

@@ -1,4 +1,5 @@
 import axios from 'axios';
+
 import {createServerImageSearch} from '../imageSearch/serverImageSearch';
 import type {Services} from '../Services';
 import type {Transfers} from '../transfers/Transfers';

@@ -1,4 +1,5 @@
 import axios, {type AxiosAdapter, type AxiosRequestConfig} from 'axios';
+
 import {DiskFullError} from '../files/DiskFullError';
 import type {TransferRequest, Transfers} from '../transfers/Transfers';
 import {ApiError, NetworkError} from './errors';

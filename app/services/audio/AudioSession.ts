@@ -1,5 +1,6 @@
 import {setAudioModeAsync, type AudioMode} from 'expo-audio';
 import pLimit from 'p-limit';
+
 import type {
   MicrophoneListener,
   MicrophoneStream,

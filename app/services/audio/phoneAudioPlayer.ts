@@ -1,4 +1,5 @@
 import {createAudioPlayer, type AudioPlayer as NativePlayer} from 'expo-audio';
+
 import type {MediaSource} from '../media/MediaSource';
 import type {AudioPlayer} from './AudioPlayer';
 import type {AudioSession} from './AudioSession';

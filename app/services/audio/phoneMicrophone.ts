@@ -1,4 +1,5 @@
 import {AudioModule} from 'expo-audio';
+
 import type {AudioSession, StartCapture} from './AudioSession';
 import type {Microphone} from './Microphone';
 

@@ -1,5 +1,6 @@
 import {toByteArray} from 'base64-js';
 import LiveAudioStream from 'react-native-live-audio-stream';
+
 import type {AudioSession, StartCapture} from './AudioSession';
 import type {Microphone} from './Microphone';
 

@@ -1,4 +1,5 @@
 import * as ExpoSpeech from 'expo-speech';
+
 import type {AudioSession} from './AudioSession';
 import {PlaybackTracker, type Playback} from './PlaybackTracker';
 import type {SpeakOptions, Speech, Voice} from './Speech';

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+
 import {createAccountApi} from '../api/accountApi';
 import {createSignInApi} from '../api/signInApi';
 import {createBackupJournal} from './backupJournal';

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+
 import {BYTES_PER_MEGABYTE} from '../../constants/limits';
 import {assertNotAborted} from '../shareFile/transferProgress';
 import type {FileProgress, JobContext} from './jobs';

@@ -13,6 +13,7 @@ import {
   type NetworkState,
 } from 'expo-network';
 import {AppState as NativeAppState, BackHandler} from 'react-native';
+
 import type {
   AppState,
   BackButton,

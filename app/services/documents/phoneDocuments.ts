@@ -1,6 +1,7 @@
 import {getDocumentAsync} from 'expo-document-picker';
 import {printToFileAsync} from 'expo-print';
 import {shareAsync} from 'expo-sharing';
+
 import {translateDiskFullError} from '../files/DiskFullError';
 import {TEMPORARY_DIRECTORY} from '../files/FileStore';
 import {moveUriToPath, phoneFileStore} from '../files/phoneFileStore';

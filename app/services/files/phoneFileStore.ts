@@ -1,5 +1,6 @@
 import {Asset} from 'expo-asset';
 import {Directory, File, FileMode, Paths} from 'expo-file-system';
+
 import {translateDiskFullError} from './DiskFullError';
 import {TEMPORARY_DIRECTORY, type FileStore} from './FileStore';
 

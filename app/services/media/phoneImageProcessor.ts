@@ -6,6 +6,7 @@ import {
   type VideoPlayerStatus,
   type VideoThumbnail,
 } from 'expo-video';
+
 import {translateDiskFullError} from '../files/DiskFullError';
 import {moveUriToPath, phoneFileStore} from '../files/phoneFileStore';
 import {

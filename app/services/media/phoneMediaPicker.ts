@@ -4,6 +4,7 @@ import {
   type Asset,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
+
 import type {MediaPicker, PickedFile} from './MediaPicker';
 
 /** The library resolves on cancel and on failure alike. */

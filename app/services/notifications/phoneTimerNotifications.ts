@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import pLimit from 'p-limit';
 import {Platform} from 'react-native';
+
 import type {TimerNotification, TimerNotifications} from './TimerNotifications';
 
 /** Scheduling under an identifier in use replaces the earlier notification. */

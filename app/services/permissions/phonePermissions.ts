@@ -12,6 +12,7 @@ import {
   RESULTS,
   type PermissionStatus as CameraStatus,
 } from 'react-native-permissions';
+
 import type {
   PermissionName,
   Permissions,

@@ -1,4 +1,5 @@
 import {strToU8} from 'fflate';
+
 import type {Repositories} from '../../database/repositories';
 import {buildFileName} from '../../domain/print/fileName';
 import {

@@ -1,4 +1,5 @@
 import {strFromU8} from 'fflate';
+
 import type {StagedFile} from '../../database/mediaStore';
 import type {Repositories} from '../../database/repositories';
 import type {MergeSummary} from '../../domain/merge/mergeSnapshots';

@@ -1,4 +1,5 @@
 import {Inflate, ZipPassThrough} from 'fflate';
+
 import {assertWithinLimit, ShareFileError} from '../../domain/shareFile/format';
 import {
   DEFLATE_METHOD,

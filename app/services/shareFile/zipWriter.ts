@@ -1,4 +1,5 @@
 import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
+
 import type {ChunkReader, ChunkWriter} from '../files/FileStore';
 
 /** Small enough that computing a chunk's CRC-32 does not hold up a tap. */

@@ -1,4 +1,5 @@
 import {openDatabaseAsync} from 'expo-sqlite';
+
 import {translateDiskFullError} from '../files/DiskFullError';
 import type {Sqlite, SqlValue} from './Sqlite';
 

@@ -4,6 +4,7 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
+
 import type {KeyValueStore} from './KeyValueStore';
 
 /** The keychain holds one password per service, so each key is a service. */

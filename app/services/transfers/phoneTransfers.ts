@@ -1,5 +1,6 @@
 import {fetch} from 'expo/fetch';
 import {File} from 'expo-file-system';
+
 import type {Ids} from '../device/Device';
 import {TEMPORARY_DIRECTORY, type FileStore} from '../files/FileStore';
 import type {TransferRequest, Transfers} from './Transfers';

@@ -1,5 +1,6 @@
 import type {Ref} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
+
 import type {MediaSource} from '../media/MediaSource';
 
 export interface VideoPlayerHandle {

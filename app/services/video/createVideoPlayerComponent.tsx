@@ -6,6 +6,7 @@ import {
 } from 'expo-video';
 import {useEffect, useImperativeHandle, type ComponentType} from 'react';
 import {StyleSheet, View} from 'react-native';
+
 import type {AudioSession} from '../audio/AudioSession';
 import type {VideoPlayerProps} from './VideoPlayerProps';
 

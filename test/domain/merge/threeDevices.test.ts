@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import type {Manifest} from '../../../app/domain/snapshot/manifest';
 import {
   buildBoard,

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import {buildFileName} from '../../../app/domain/print/fileName';
 
 test.each([

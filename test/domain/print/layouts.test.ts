@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import {MAX_ENTRY_COUNT} from '../../../app/constants/limits';
 import {
   LAYOUTS_BY_KIND,

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+
 import {isOpaqueWebp} from '../../../app/domain/print/webp';
 
 function createImage(alpha: number) {

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import {VoiceAnalyzer} from '../../../app/domain/speech/analyzer';
 import {MAX_INTENSITY} from '../../../app/domain/speech/spectrogram';
 import {

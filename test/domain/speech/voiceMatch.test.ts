@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import {joinSamples} from '../../../app/domain/audio/level';
 import {computeBarHeights} from '../../../app/domain/speech/envelope';
 import {

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import {joinSamples} from '../../../app/domain/audio/level';
 import {LevelMeter} from '../../../app/domain/speech/levelMeter';
 import {

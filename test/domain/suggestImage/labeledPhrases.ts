@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import type {ImageEntry} from '../../../app/domain/images';
 import {suggestImage} from '../../../app/domain/suggestImage';
 import starterIndex from '../../../assets/starter/index.json';

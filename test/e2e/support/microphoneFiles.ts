@@ -1,6 +1,7 @@
 import {mkdirSync, renameSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+
 import {encodeWav} from '../../../app/domain/audio/wav';
 import {SAMPLE_RATE} from '../../support/signals';
 

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+
 import type {Preferences} from '../../../app/domain/preferences';
 
 export interface PreviewOptions {

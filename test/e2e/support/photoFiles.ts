@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
+
 import {PROJECT_DIRECTORY} from '../../../dev/scripts/environment';
 
 export interface ChosenFile {

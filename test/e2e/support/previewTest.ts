@@ -1,4 +1,5 @@
 import {expect, test as baseTest} from '@playwright/test';
+
 import {CHROMIUM_ARGUMENTS} from './chromium';
 
 interface PreviewFixtures {

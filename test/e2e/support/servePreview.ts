@@ -4,6 +4,7 @@ import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import path from 'node:path';
 import sirv from 'sirv';
+
 import {PROJECT_DIRECTORY} from '../../../dev/scripts/environment';
 import {runExpo} from '../../../dev/scripts/runCommand';
 

@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {expect, type Page} from '@playwright/test';
+
 import {PROJECT_DIRECTORY} from '../../../dev/scripts/environment';
 import {clickControl} from './controls';
 import {chooseFiles} from './photoFiles';

@@ -1,4 +1,5 @@
 import type {Reporter, TestCase, TestResult} from '@playwright/test/reporter';
+
 import {
   CAPTURE_ANNOTATION,
   writeContactSheets,

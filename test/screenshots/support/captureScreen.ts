@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {expect, type Page} from '@playwright/test';
+
 import {openPreview, type PreviewOptions} from '../../e2e/support/openPreview';
 import {test} from '../../e2e/support/previewTest';
 import {

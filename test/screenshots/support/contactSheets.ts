@@ -1,6 +1,7 @@
 import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+
 import {PROJECT_DIRECTORY} from '../../../dev/scripts/environment';
 
 export interface Capture {

@@ -1,4 +1,5 @@
 import {setAudioModeAsync} from 'expo-audio';
+
 import {
   AudioSession,
   BUFFER_TIMEOUT_MS,

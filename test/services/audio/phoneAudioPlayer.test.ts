@@ -1,4 +1,5 @@
 import {createAudioPlayer} from 'expo-audio';
+
 import {AudioSession} from '../../../app/services/audio/AudioSession';
 import {createPhoneAudioPlayer} from '../../../app/services/audio/phoneAudioPlayer';
 

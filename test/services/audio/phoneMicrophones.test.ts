@@ -1,5 +1,6 @@
 import {AudioModule} from 'expo-audio';
 import LiveAudioStream from 'react-native-live-audio-stream';
+
 import {AudioSession} from '../../../app/services/audio/AudioSession';
 import type {Microphone} from '../../../app/services/audio/Microphone';
 import {createPhoneMicrophone} from '../../../app/services/audio/phoneMicrophone';

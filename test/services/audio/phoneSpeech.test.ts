@@ -1,4 +1,5 @@
 import {getAvailableVoicesAsync, speak} from 'expo-speech';
+
 import {
   createPhoneSpeech,
   VOICE_QUERY_TIMEOUT_MS,

@@ -2,6 +2,7 @@ import {notificationAsync} from 'expo-haptics';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {getNetworkStateAsync} from 'expo-network';
 import {AppState, BackHandler, type AppStateStatus} from 'react-native';
+
 import {
   phoneAppState,
   phoneBackButton,

@@ -1,6 +1,7 @@
 import {getDocumentAsync} from 'expo-document-picker';
 import {printToFileAsync} from 'expo-print';
 import {shareAsync} from 'expo-sharing';
+
 import {
   phoneDocumentPicker,
   phonePrinter,

@@ -1,5 +1,6 @@
 import {Asset} from 'expo-asset';
 import {Directory, File} from 'expo-file-system';
+
 import {DiskFullError} from '../../../app/services/files/DiskFullError';
 import {phoneFileStore} from '../../../app/services/files/phoneFileStore';
 

@@ -1,4 +1,5 @@
 import {ImageManipulator} from 'expo-image-manipulator';
+
 import {moveUriToPath} from '../../../app/services/files/phoneFileStore';
 import {phoneImageProcessor} from '../../../app/services/media/phoneImageProcessor';
 

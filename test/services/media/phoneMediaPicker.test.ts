@@ -1,4 +1,5 @@
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+
 import {phoneMediaPicker} from '../../../app/services/media/phoneMediaPicker';
 
 jest.mock('react-native-image-picker', () => ({

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import {Platform} from 'react-native';
+
 import {createPhoneTimerNotifications} from '../../../app/services/notifications/phoneTimerNotifications';
 import type {TimerNotification} from '../../../app/services/notifications/TimerNotifications';
 

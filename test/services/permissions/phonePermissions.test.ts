@@ -1,6 +1,7 @@
 import {getRecordingPermissionsAsync} from 'expo-audio';
 import {requestPermissionsAsync} from 'expo-notifications';
 import {check, request} from 'react-native-permissions';
+
 import {phonePermissions} from '../../../app/services/permissions/phonePermissions';
 
 jest.mock('expo-audio', () => ({getRecordingPermissionsAsync: jest.fn()}));

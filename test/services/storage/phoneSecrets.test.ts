@@ -3,6 +3,7 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
+
 import {phoneSecrets} from '../../../app/services/storage/phoneSecrets';
 
 jest.mock('react-native-keychain', () => ({

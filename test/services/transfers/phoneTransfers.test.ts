@@ -1,4 +1,5 @@
 import {fetch} from 'expo/fetch';
+
 import {DiskFullError} from '../../../app/services/files/DiskFullError';
 import {createPhoneTransfers} from '../../../app/services/transfers/phoneTransfers';
 import {FakeFileStore} from '../../fakes/FakeFileStore';

@@ -1,5 +1,6 @@
 import {render} from '@testing-library/react-native';
 import {createRef} from 'react';
+
 import {createVideoPlayerComponent} from '../../../app/services/video/createVideoPlayerComponent';
 import type {
   VideoPlayerHandle,

@@ -210,6 +210,16 @@ export const scenarios: Record<string, Scenario> = {
     });
   },
 
+  itemsWithMissingLink: async services => {
+    await saveSample(services, {
+      kind: 'schedule',
+      title: 'Afternoon',
+      entries: [
+        ['tablet', 'Break', {link: {type: 'clip', targetId: 'unknown-clip'}}],
+      ],
+    });
+  },
+
   learners: async services => {
     const {learners} = await openRepositories(services);
     await learners.save({id: 'learner-fox', name: 'Fox table', imageId: 'fox'});

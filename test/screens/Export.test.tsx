@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {openRepositories} from '../../app/database/repositories';
 import {PAPER_SIZES} from '../../app/domain/print/paper';
@@ -10,7 +10,7 @@ const AREA_NAMES = {schedule: 'Schedules', board: 'Choices', story: 'Stories'};
 
 async function openExport(fields = {}, services = createFakeServices()) {
   const item = await seedItem(services, {
-    kind: 'story',
+    kind: 'schedule',
     title: 'Riding the bus',
     entries: ['The bus is yellow.', 'My driver is Jo.'],
     ...fields,
@@ -48,10 +48,10 @@ function deferPrinting({printer}) {
   };
 }
 
-test('exporting a story offers a PDF in the share sheet', async () => {
-  const {sharing} = await openExport();
+test('tapping Export on a story offers a PDF in the share sheet', async () => {
+  const {sharing} = await openExport({kind: 'story'});
 
-  await pressControl('Share PDF');
+  await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
 
   expect(sharing.sharedFiles).toMatchObject([
     {path: 'tmp/Riding the bus.pdf', mimeType: 'application/pdf'},
@@ -63,9 +63,10 @@ test('a classic story can be exported', async () => {
   await pressControl('Stories');
   await pressControl('Classics', 'radio');
   await pressControl('More options for Getting a haircut');
+
   await pressControl(/^Export/);
 
-  await pressControl('Share PDF');
+  await waitFor(() => expect(printer.requests).toHaveLength(1));
 
   expect(printer.requests[0].html).toContain(
     'My hair grows a little every day.',

@@ -41,9 +41,11 @@ captureScreen('export-board', {}, page =>
   openExport(page, 'Choices', 'Snack time', 'Templates'),
 );
 
-captureScreen('export-story', {}, page =>
-  openExport(page, 'Stories', 'Getting a haircut', 'Classics'),
-);
+captureScreen('export-story', {}, async page => {
+  const download = page.waitForEvent('download');
+  await openExport(page, 'Stories', 'Getting a haircut', 'Classics');
+  await download;
+});
 
 captureScreen('export-progress', {scenario: 'exportPending'}, async page => {
   await openScheduleExport(page);
@@ -60,7 +62,7 @@ captureScreen(
   {scenario: 'storyWithMissingPicture'},
   async page => {
     await openOwnStoryExport(page);
-    await shareAndWaitForText(page, '1 picture could not be opened');
+    await page.getByText('1 picture could not be opened').waitFor();
   },
 );
 

@@ -1,4 +1,9 @@
-import {clickButtons, clickControl, waitForText} from '../e2e/support/controls';
+import {
+  clickButtons,
+  clickControl,
+  fillField,
+  waitForText,
+} from '../e2e/support/controls';
 import {captureScreen} from './support/captureScreen';
 
 const scenario = 'items';
@@ -122,4 +127,25 @@ captureScreen('choice-longest-text', longestText, page =>
 
 captureScreen('story-longest-text', longestText, page =>
   playFirstItem(page, 'Stories'),
+);
+
+captureScreen('choice-player-draft', {scenario}, async page => {
+  await clickControl(page, 'Search', 'tab');
+  await fillField(page, 'Search items and pictures', 'weekend');
+  await clickControl(page, 'Weekend, Choice board');
+  await waitForText(page, 'This board is a draft');
+});
+
+captureScreen(
+  'player-missing-item',
+  {scenario: 'itemsWithMissingLink'},
+  async page => {
+    await clickButtons(
+      page,
+      'Schedules',
+      'Play Afternoon',
+      'Watch the video for Break',
+    );
+    await waitForText(page, 'This is no longer here');
+  },
 );

@@ -1,5 +1,5 @@
 import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
@@ -40,6 +40,14 @@ export function ExportForm({item}: {item: Item}) {
   );
   const {progress, error, missingPictureCount, startExport, cancelExport} =
     useExportPdf(item);
+
+  // With one layout there is nothing to choose, so the export starts at once.
+  const startWithoutOptions = useEffectEvent(() => {
+    if (!hasOptions) {
+      startExport({layout, paper});
+    }
+  });
+  useEffect(() => startWithoutOptions(), []);
 
   return (
     <>

@@ -1,4 +1,3 @@
-import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import {faBoxOpen} from '@fortawesome/free-solid-svg-icons/faBoxOpen';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -6,42 +5,36 @@ import {StyleSheet} from 'react-native';
 import {BYTES_PER_MEGABYTE} from '../../constants/limits';
 import {sumByteCounts} from '../../domain/shareFile/format';
 import {
-  COLLECTION_NAMES,
+  isSnapshotEmpty,
   countRecords,
   listOwnerNames,
 } from '../../domain/snapshot/snapshot';
 import {useNameListFormatter} from '../../hooks/useNameListFormatter';
 import type {ExportPlan} from '../../services/shareFile/exportShareFile';
 import {AppText} from '../AppText';
-import {Button} from '../Button';
 import {Row} from '../Row';
 import {OutcomeMessage} from './OutcomeMessage';
 import {RecordCountList} from './RecordCountList';
 
 interface ExportContentsProps {
   plan: ExportPlan;
-  onShare: () => void;
-  onClose: () => void;
 }
 
 /** Shows what a share file will hold, before it is made. */
-export function ExportContents({plan, onShare, onClose}: ExportContentsProps) {
+export function ExportContents({plan}: ExportContentsProps) {
   const {t} = useTranslation();
   const formatNames = useNameListFormatter();
   const {records} = plan.manifest;
   const megabytes = sumByteCounts(plan.mediaFiles) / BYTES_PER_MEGABYTE;
 
-  if (COLLECTION_NAMES.every(name => records[name].length === 0)) {
+  if (isSnapshotEmpty(records)) {
     return (
-      <>
-        <OutcomeMessage
-          icon={faBoxOpen}
-          color="accent"
-          title={t('shareFile.export.emptyTitle')}
-          message={t('shareFile.export.emptyMessage')}
-        />
-        <Button label={t('common.ok')} onPress={onClose} />
-      </>
+      <OutcomeMessage
+        icon={faBoxOpen}
+        color="accent"
+        title={t('shareFile.export.emptyTitle')}
+        message={t('shareFile.export.emptyMessage')}
+      />
     );
   }
 
@@ -66,11 +59,6 @@ export function ExportContents({plan, onShare, onClose}: ExportContentsProps) {
       <AppText variant="label" color="secondaryText">
         {t('shareFile.export.privacy')}
       </AppText>
-      <Button
-        icon={faArrowUpFromBracket}
-        label={t('shareFile.export.share')}
-        onPress={onShare}
-      />
     </>
   );
 }

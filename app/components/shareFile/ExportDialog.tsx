@@ -1,6 +1,9 @@
+import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import {useTranslation} from 'react-i18next';
 
+import {isSnapshotEmpty} from '../../domain/snapshot/snapshot';
 import {useShareFileExport} from '../../hooks/useShareFileExport';
+import {Button} from '../Button';
 import {Dialog} from '../Dialog';
 import {LoadingState} from '../LoadingState';
 import {ExportContents} from './ExportContents';
@@ -40,14 +43,21 @@ export function ExportDialog({
       const label = t('shareFile.export.progress');
       return <TransferProgress label={label} transfer={transfer} />;
     }
-    return plan ? (
-      <ExportContents
-        plan={plan}
-        onShare={() => startExport(plan)}
-        onClose={onClose}
-      />
+    return plan ? <ExportContents plan={plan} /> : <LoadingState />;
+  }
+
+  function renderFooter() {
+    if (!plan || error || isExporting) {
+      return null;
+    }
+    return isSnapshotEmpty(plan.manifest.records) ? (
+      <Button label={t('common.ok')} onPress={onClose} />
     ) : (
-      <LoadingState />
+      <Button
+        icon={faArrowUpFromBracket}
+        label={t('shareFile.export.share')}
+        onPress={() => startExport(plan)}
+      />
     );
   }
 
@@ -55,7 +65,8 @@ export function ExportDialog({
     <Dialog
       title={dialogTitle}
       onClose={onClose}
-      ignoresScrimPress={isExporting}>
+      ignoresScrimPress={isExporting}
+      footer={renderFooter()}>
       {renderContent()}
     </Dialog>
   );

@@ -46,7 +46,23 @@ export function ImportDialog({fileImport}: {fileImport: ShareFileImport}) {
   if (stage.name === 'confirming') {
     const {fileName, manifest, answer} = stage;
     return (
-      <Dialog title={title} onClose={() => answer(false)} ignoresScrimPress>
+      <Dialog
+        title={title}
+        onClose={() => answer(false)}
+        ignoresScrimPress
+        footer={
+          <ButtonRow>
+            <Button
+              variant="outline"
+              label={t('common.cancel')}
+              onPress={() => answer(false)}
+            />
+            <Button
+              label={t('shareFile.import.confirm')}
+              onPress={() => answer(true)}
+            />
+          </ButtonRow>
+        }>
         <AppText weight="medium" numberOfLines={3}>
           {fileName ?? t('shareFile.import.contents')}
         </AppText>
@@ -54,17 +70,6 @@ export function ImportDialog({fileImport}: {fileImport: ShareFileImport}) {
         <AppText variant="label" color="secondaryText">
           {t('shareFile.import.promise')}
         </AppText>
-        <ButtonRow>
-          <Button
-            variant="outline"
-            label={t('common.cancel')}
-            onPress={() => answer(false)}
-          />
-          <Button
-            label={t('shareFile.import.confirm')}
-            onPress={() => answer(true)}
-          />
-        </ButtonRow>
       </Dialog>
     );
   }

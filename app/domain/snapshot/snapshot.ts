@@ -133,3 +133,7 @@ export function countRecords(snapshot: Snapshot): RecordCounts {
     learners: snapshot.learners.length,
   };
 }
+
+export function isSnapshotEmpty(snapshot: Snapshot): boolean {
+  return COLLECTION_NAMES.every(name => snapshot[name].length === 0);
+}

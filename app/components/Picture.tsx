@@ -73,7 +73,8 @@ interface ImageOrPlaceholderProps {
   placeholderSize: number;
 }
 
-function ImageOrPlaceholder({
+/** Draws `source` so that it fills its parent, or a placeholder if it fails to load. */
+export function ImageOrPlaceholder({
   source,
   placeholderSize,
 }: ImageOrPlaceholderProps) {
@@ -81,7 +82,7 @@ function ImageOrPlaceholder({
 
   if (source === null || source === failedSource) {
     return (
-      <View testID="picture-placeholder">
+      <View testID="picture-placeholder" style={styles.placeholder}>
         <FontAwesomeIcon
           icon={faImage}
           size={placeholderSize}
@@ -134,6 +135,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  placeholder: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   image: {flex: 1, alignSelf: 'stretch'},
   thumbnail: {
     overflow: 'hidden',

@@ -4,6 +4,7 @@ import {
   existsSync,
   globSync,
   mkdirSync,
+  mkdtempSync,
   readFileSync,
   renameSync,
   rmSync,
@@ -19,7 +20,7 @@ import {listCatalogSources} from './catalogSources';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'server/catalog');
-const STAGING_DIRECTORY = `${OUTPUT_DIRECTORY}.partial`;
+
 const FINGERPRINT_FILE = 'fingerprint';
 const THUMBNAIL_EDGE = 192;
 
@@ -42,27 +43,40 @@ function isUpToDate(fingerprint: string): boolean {
   return existsSync(filePath) && readFileSync(filePath, 'utf8') === fingerprint;
 }
 
-function stageFile(relativePath: string, data: Buffer | string): void {
-  const filePath = path.join(STAGING_DIRECTORY, relativePath);
-  mkdirSync(path.dirname(filePath), {recursive: true});
-  writeFileSync(filePath, data);
-}
+type CatalogFile = [relativePath: string, data: Buffer | string];
 
-async function stageImage({entry, renderWebp}: ImageSource): Promise<void> {
+async function renderImageFiles({
+  entry,
+  renderWebp,
+}: ImageSource): Promise<CatalogFile[]> {
   const full = await renderWebp();
-  stageFile(`full/${entry.id}.webp`, full);
-  stageFile(`thumb/${entry.id}.webp`, await encodeWebp(full, THUMBNAIL_EDGE));
+  return [
+    [`full/${entry.id}.webp`, full],
+    [`thumb/${entry.id}.webp`, await encodeWebp(full, THUMBNAIL_EDGE)],
+  ];
 }
 
-/** Publishes by renaming, so the server never reads a partial catalog. */
-function publishStagedFiles(): void {
-  const previousDirectory = `${OUTPUT_DIRECTORY}.previous`;
-  rmSync(previousDirectory, {recursive: true, force: true});
-  if (existsSync(OUTPUT_DIRECTORY)) {
-    renameSync(OUTPUT_DIRECTORY, previousDirectory);
+/** Stages in a directory of its own and renames it, so neither the server nor a concurrent build meets a partial catalog. */
+function publishFiles(files: CatalogFile[], fingerprint: string): void {
+  const workDirectory = mkdtempSync(`${OUTPUT_DIRECTORY}.partial-`);
+  const stagingDirectory = path.join(workDirectory, 'next');
+  try {
+    for (const [relativePath, data] of files) {
+      const filePath = path.join(stagingDirectory, relativePath);
+      mkdirSync(path.dirname(filePath), {recursive: true});
+      writeFileSync(filePath, data);
+    }
+    // A concurrent build may have published the same catalog meanwhile.
+    if (isUpToDate(fingerprint)) {
+      return;
+    }
+    if (existsSync(OUTPUT_DIRECTORY)) {
+      renameSync(OUTPUT_DIRECTORY, path.join(workDirectory, 'previous'));
+    }
+    renameSync(stagingDirectory, OUTPUT_DIRECTORY);
+  } finally {
+    rmSync(workDirectory, {recursive: true});
   }
-  renameSync(STAGING_DIRECTORY, OUTPUT_DIRECTORY);
-  rmSync(previousDirectory, {recursive: true, force: true});
 }
 
 async function buildCatalog(): Promise<void> {
@@ -75,11 +89,19 @@ async function buildCatalog(): Promise<void> {
   const sources = listCatalogSources();
   assertUniqueIds(sources);
   console.log(`Building server/catalog: ${sources.length} images`);
-  rmSync(STAGING_DIRECTORY, {recursive: true, force: true});
-  await pLimit(availableParallelism()).map(sources, stageImage);
-  stageFile('index.json', JSON.stringify(sources.map(({entry}) => entry)));
-  stageFile(FINGERPRINT_FILE, fingerprint);
-  publishStagedFiles();
+  const imageFiles = await pLimit(availableParallelism()).map(
+    sources,
+    renderImageFiles,
+  );
+  const index = JSON.stringify(sources.map(({entry}) => entry));
+  publishFiles(
+    [
+      ...imageFiles.flat(),
+      ['index.json', index],
+      [FINGERPRINT_FILE, fingerprint],
+    ],
+    fingerprint,
+  );
   console.log('server/catalog is ready');
 }
 

@@ -1,5 +1,4 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {Image} from 'expo-image';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
@@ -11,6 +10,7 @@ import {createCardSurface} from '../../styles/surfaces';
 import type {Theme} from '../../styles/theme';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
+import {ImageOrPlaceholder} from '../Picture';
 import {Touchable} from '../Touchable';
 
 interface WebImageTileProps {
@@ -39,12 +39,7 @@ export function WebImageTile({
       onPress={onPress}
       style={styles.tile}>
       <View aria-hidden style={styles.picture}>
-        <Image
-          source={thumbUrl}
-          accessibilityLabel=""
-          contentFit="contain"
-          style={styles.image}
-        />
+        <ImageOrPlaceholder source={thumbUrl} placeholderSize={32} />
         <View style={styles.badge}>
           {isAdding ? (
             <ActivityIndicator color={colors.onFill} />
@@ -73,7 +68,6 @@ const createStyles = (theme: Theme) =>
       padding: spacing.md,
       backgroundColor: pictureColors.surface,
     },
-    image: {flex: 1},
     badge: {
       position: 'absolute',
       top: spacing.sm,

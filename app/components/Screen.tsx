@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {SafeAreaView, type Edge} from 'react-native-safe-area-context';
 
 import {useStyles} from '../context/ThemeContext';
 import {useKeyboardLayout} from '../hooks/useKeyboardLayout';
@@ -17,6 +17,8 @@ export interface ScreenProps extends HeaderProps {
    */
   layout?: 'scroll' | 'fill' | 'bare';
   hasTabBar?: boolean;
+  /** Gives the content the whole window: no header, padding or safe-area insets. */
+  isFullScreen?: boolean;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -26,24 +28,23 @@ export interface ScreenProps extends HeaderProps {
 export function Screen({
   layout = 'scroll',
   hasTabBar = false,
+  isFullScreen = false,
   footer,
   children,
   ...headerProps
 }: ScreenProps) {
   const styles = useStyles(createStyles);
   const {isKeyboardVisible, isHeightLimited} = useKeyboardLayout();
+  const edges: Edge[] =
+    hasTabBar || isKeyboardVisible
+      ? ['left', 'right']
+      : ['left', 'right', 'bottom'];
 
   return (
     <View style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.bare}>
-        <Header {...headerProps} />
-        <SafeAreaView
-          edges={
-            hasTabBar || isKeyboardVisible
-              ? ['left', 'right']
-              : ['left', 'right', 'bottom']
-          }
-          style={styles.bare}>
+        {!isFullScreen && <Header {...headerProps} />}
+        <SafeAreaView edges={isFullScreen ? [] : edges} style={styles.bare}>
           {layout === 'scroll' ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -51,7 +52,9 @@ export function Screen({
               {children}
             </ScrollView>
           ) : (
-            <View style={styles[layout]}>{children}</View>
+            <View style={styles[isFullScreen ? 'bare' : layout]}>
+              {children}
+            </View>
           )}
           {footer && (
             <View style={[styles.footerBar, isHeightLimited && styles.hidden]}>

@@ -167,3 +167,22 @@ describe('failures', () => {
     expect(video.props.isPlaying).toBe(true);
   });
 });
+
+test('full screen hides the header and keeps the video playing', async () => {
+  const {video} = await playBundledClip();
+
+  await pressControl('Full screen');
+
+  expect(screen.queryByRole('heading')).toBeNull();
+  expect(video.props.isPlaying).toBe(true);
+});
+
+test('leaving full screen keeps the position', async () => {
+  const {video} = await playBundledClip();
+  await pressControl('Full screen');
+  await act(() => video.props.onProgress(7));
+
+  await pressControl('Exit full screen');
+
+  expect(screen.getByText('0:07')).toBeOnTheScreen();
+});

@@ -52,6 +52,12 @@ captureScreen('video-player', {variants: 'all'}, async page => {
   await clickControl(page, 'Pause');
 });
 
+captureScreen('video-player-full-screen', {variants: 'all'}, async page => {
+  await openVideos(page, 'Play Raising my hand');
+  await waitForText(page, '0:02');
+  await clickControl(page, 'Full screen');
+});
+
 captureScreen('video-player-ended', {}, async page => {
   await openVideos(page, 'Play Raising my hand');
   await skipToEnd(page);

@@ -15,7 +15,7 @@ import {Button} from '../Button';
 import {IconButton} from '../IconButton';
 import {Row} from '../Row';
 
-const mainActions = {
+export const mainActions = {
   playing: {icon: faPause, labelKey: 'videos.player.pause'},
   paused: {icon: faPlay, labelKey: 'videos.player.play'},
   ended: {icon: faRotateLeft, labelKey: 'videos.player.replay'},

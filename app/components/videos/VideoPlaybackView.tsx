@@ -13,6 +13,7 @@ import type {VideoPlayerHandle} from '../../services/video/VideoPlayerProps';
 import {MAX_CONTENT_WIDTH, radii, spacing} from '../../styles/metrics';
 import type {Theme} from '../../styles/theme';
 import {CueList} from './CueList';
+import {FullScreenControls} from './FullScreenControls';
 import {PlaybackControls} from './PlaybackControls';
 import {VideoOptions} from './VideoOptions';
 
@@ -21,11 +22,18 @@ const BUNDLED_ASPECT_RATIO = 16 / 9;
 
 interface VideoPlaybackViewProps {
   video: VideoEntry;
+  isFullScreen: boolean;
+  onExitFullScreen: () => void;
   onError: () => void;
 }
 
 /** A playing clip with its steps and controls. */
-export function VideoPlaybackView({video, onError}: VideoPlaybackViewProps) {
+export function VideoPlaybackView({
+  video,
+  isFullScreen,
+  onExitFullScreen,
+  onError,
+}: VideoPlaybackViewProps) {
   const {t} = useTranslation();
   const {VideoPlayer} = useServices();
   const {loopVideos} = usePreferences().preferences;
@@ -47,7 +55,7 @@ export function VideoPlaybackView({video, onError}: VideoPlaybackViewProps) {
   }, [speaksCues, isPlaying, cue, playNarration, stopNarration]);
 
   const hasCues = video.cues.length > 0;
-  const showsCues = hasCues && !isLandscape;
+  const showsCues = hasCues && !isLandscape && !isFullScreen;
 
   return (
     <View style={[styles.container, isLandscape && styles.landscapeContainer]}>
@@ -64,7 +72,11 @@ export function VideoPlaybackView({video, onError}: VideoPlaybackViewProps) {
         onProgress={playback.onProgress}
         onEnd={playback.onEnd}
         onError={onError}
-        style={[styles.video, showsCues ? styles.videoAboveCues : styles.fill]}
+        style={[
+          styles.video,
+          showsCues ? styles.videoAboveCues : styles.fill,
+          isFullScreen && styles.fullScreenVideo,
+        ]}
       />
       {showsCues && (
         <CueList
@@ -73,14 +85,22 @@ export function VideoPlaybackView({video, onError}: VideoPlaybackViewProps) {
           onSelect={({startSec}) => playback.playFrom(startSec)}
         />
       )}
-      <View style={[styles.controls, isLandscape && styles.landscapeControls]}>
-        <PlaybackControls playback={playback} durationSec={video.durationSec} />
-        <VideoOptions
-          hasCues={hasCues}
-          speaksCues={speaksCues}
-          onChangeSpeaksCues={setSpeaksCues}
-        />
-      </View>
+      {isFullScreen ? (
+        <FullScreenControls playback={playback} onExit={onExitFullScreen} />
+      ) : (
+        <View
+          style={[styles.controls, isLandscape && styles.landscapeControls]}>
+          <PlaybackControls
+            playback={playback}
+            durationSec={video.durationSec}
+          />
+          <VideoOptions
+            hasCues={hasCues}
+            speaksCues={speaksCues}
+            onChangeSpeaksCues={setSpeaksCues}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -103,6 +123,7 @@ const createStyles = ({colors}: Theme) =>
       backgroundColor: colors.divider,
     },
     fill: {flex: 1},
+    fullScreenVideo: {borderRadius: 0},
     controls: {
       width: '100%',
       maxWidth: MAX_CONTENT_WIDTH,

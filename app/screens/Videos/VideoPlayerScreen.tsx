@@ -1,8 +1,10 @@
+import {faExpand} from '@fortawesome/free-solid-svg-icons/faExpand';
 import type {StaticScreenProps} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ErrorState} from '../../components/ErrorState';
+import {IconButton} from '../../components/IconButton';
 import {MissingState} from '../../components/MissingState';
 import {PlayerScreen} from '../../components/lock/PlayerScreen';
 import {QueryContent} from '../../components/QueryContent';
@@ -15,6 +17,8 @@ export function VideoPlayerScreen({
   const {t} = useTranslation();
   const videoQuery = useVideo(route.params.videoId);
   const [hasFailed, setHasFailed] = useState(false);
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const isPlayable = videoQuery.data?.hasFile === true && !hasFailed;
 
   const retryPlayback = () => {
     setHasFailed(false);
@@ -22,13 +26,25 @@ export function VideoPlayerScreen({
   };
 
   return (
-    <PlayerScreen title={videoQuery.data?.title ?? t('videos.player.title')}>
+    <PlayerScreen
+      title={videoQuery.data?.title ?? t('videos.player.title')}
+      isFullScreen={isFullScreen && isPlayable}
+      trailing={
+        isPlayable && (
+          <IconButton
+            variant="header"
+            icon={faExpand}
+            label={t('videos.player.fullScreen')}
+            onPress={() => setIsFullScreen(true)}
+          />
+        )
+      }>
       <QueryContent query={videoQuery}>
         {video => {
           if (video === null) {
             return <MissingState />;
           }
-          return hasFailed || !video.hasFile ? (
+          return !isPlayable ? (
             <ErrorState
               title={t('videos.player.missingFileTitle')}
               message={t('videos.player.missingFileMessage')}
@@ -37,6 +53,8 @@ export function VideoPlayerScreen({
           ) : (
             <VideoPlaybackView
               video={video}
+              isFullScreen={isFullScreen}
+              onExitFullScreen={() => setIsFullScreen(false)}
               onError={() => setHasFailed(true)}
             />
           );

@@ -224,6 +224,28 @@ test.describe('black line art on a transparent background', () => {
     ).toBe(false);
   });
 
+  test('is dark on light in an exported PDF', async ({page, context}) => {
+    await addToLibrary(page, [await createLineArt()]);
+    await clickControl(page, 'Create', 'tab');
+    await clickButtons(page, 'Story', 'Add pictures');
+    await clickControl(page, 'Outline', 'checkbox');
+    await clickControl(page, 'Add 1 picture');
+    await fillField(page, 'Title', 'Circle');
+    await clickButtons(page, 'Save', 'More options for Circle', 'Export');
+    const request = await page.waitForFunction(
+      () => window.previewLog.pdfRequests[0],
+    );
+    const printPage = await context.newPage();
+    await printPage.setContent((await request.jsonValue()).html);
+
+    const [{min, mean}] = (
+      await sharp(await printPage.locator('img').screenshot()).stats()
+    ).channels;
+
+    expect(min).toBeLessThan(30);
+    expect(mean).toBeGreaterThan(180);
+  });
+
   for (const theme of ['light', 'dark']) {
     for (const highContrast of [false, true]) {
       test(`is dark on light in the ${theme} theme with highContrast ${highContrast}`, async ({

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {initialTimerState} from '../../app/domain/timer';
 import {
   buildBoard,
   buildEntry,
@@ -125,6 +126,25 @@ describe('deleting', () => {
     await pressControl('Cancel');
 
     expect(await images.list()).toHaveLength(1);
+  });
+
+  test('the timer no longer offers the picture', async () => {
+    await openOwnPicture(({services}, {id: imageId}) =>
+      services.preferences.setItem(
+        'timer',
+        JSON.stringify({
+          configuration: {...initialTimerState.configuration, imageId},
+        }),
+      ),
+    );
+    await pressControl('Delete picture');
+    await pressControl('Delete');
+
+    await pressControl('Timer', 'tab');
+
+    expect(
+      screen.getByRole('button', {name: 'Choose a picture'}),
+    ).toBeVisible();
   });
 
   test('confirming returns to a grid without the picture', async () => {

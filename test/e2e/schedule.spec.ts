@@ -94,6 +94,10 @@ test('holding and dragging a step reorders it', async ({page}) => {
   await openPreview(page, {scenario: 'items'});
   await clickButtons(page, 'Schedules', 'Edit Bedtime');
   await fillField(page, 'Title', 'Night');
+  // The list ignores a press until it has measured its rows and positioned them.
+  await page
+    .locator('[style*="position: absolute"] [aria-label="Edit Bath"]')
+    .waitFor();
   const firstRow = await page
     .getByRole('button', {name: 'Edit Bath'})
     .boundingBox();

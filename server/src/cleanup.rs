@@ -11,6 +11,7 @@ use crate::backup::revisions::{REVISION_RETENTION_DAYS, delete_expired_revisions
 use crate::error::ApiResult;
 use crate::media::files::MediaFiles;
 use crate::media::removal::{discard_media, remove_discarded_media, remove_incomplete_upload};
+use crate::media::spare_ids::discard_spare_ids;
 use crate::state::AppState;
 
 const CLEANUP_INTERVAL: Duration = Duration::from_secs(3600);
@@ -36,6 +37,7 @@ pub async fn run_cleanup(pool: &PgPool, files: &MediaFiles) {
     log_failure(delete_expired_credentials(pool).await);
     log_failure(remove_abandoned_uploads(pool, files).await);
     log_failure(expire_backups(pool).await);
+    log_failure(discard_spare_ids(pool).await);
     log_failure(remove_discarded_files(pool, files).await);
 }
 

@@ -6,5 +6,7 @@ mod page_cache;
 mod reader;
 pub mod remote_key;
 pub mod removal;
+mod reservation;
+pub mod spare_ids;
 pub mod upload;
 mod writer;

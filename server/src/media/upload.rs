@@ -9,6 +9,7 @@ use uuid::Uuid;
 
 use super::remote_key::RemoteKey;
 use super::removal::remove_incomplete_upload;
+use super::reservation::reserve_media;
 use super::writer::ChunkWriter;
 use crate::account::lock_account;
 use crate::auth::session::{Session, SessionErrors};
@@ -60,22 +61,23 @@ pub async fn put_media(
     if size_bytes > state.limits.max_file_bytes {
         return Err(ApiError::PayloadTooLarge);
     }
-    let upload = Upload {
-        media_id: Uuid::new_v4(),
-        account_id: session.account_id,
-        remote_key,
-        size_bytes,
-    };
 
     // A handler is dropped when its client disconnects. A separate task always reaches its cleanup.
     let tasks = state.tasks.clone();
-    let task = async move { store_upload(&state, &upload, body).await };
+    let task = async move {
+        let upload = Upload {
+            media_id: reserve_media(&state, session.account_id, &remote_key, size_bytes).await?,
+            account_id: session.account_id,
+            remote_key,
+            size_bytes,
+        };
+        store_upload(&state, &upload, body).await
+    };
     tasks.spawn(task.in_current_span()).await??;
     Ok(StatusCode::NO_CONTENT)
 }
 
 async fn store_upload(state: &AppState, upload: &Upload, body: Body) -> ApiResult<()> {
-    reserve_quota(state, upload).await?;
     let result = async {
         write_file(state, upload, body).await?;
         commit_upload(state, upload).await
@@ -94,33 +96,6 @@ async fn store_upload(state: &AppState, upload: &Upload, body: Body) -> ApiResul
         .unwrap_or_else(|error| error.log_source());
     }
     result.map(drop)
-}
-
-/// Inserts the upload's row, without a key. A file that it will replace does not count as used.
-async fn reserve_quota(state: &AppState, upload: &Upload) -> ApiResult<()> {
-    let result = sqlx::query!(
-        "WITH account AS (
-             UPDATE accounts SET used_bytes = used_bytes + $3
-             WHERE id = $2 AND used_bytes + $3 <= $5::bigint + coalesce(
-                 (SELECT size_bytes FROM media WHERE account_id = $2 AND remote_key = $4), 0)
-             RETURNING id
-         )
-         INSERT INTO media (id, account_id, size_bytes) SELECT $1, id, $3 FROM account",
-        upload.media_id,
-        upload.account_id,
-        upload.size_bytes.cast_signed(),
-        upload.remote_key.as_str(),
-        state.limits.max_account_bytes,
-    )
-    .execute(&state.pool)
-    .await?;
-    if result.rows_affected() == 1 {
-        Ok(())
-    } else if lock_account(&mut *state.pool.acquire().await?, upload.account_id).await? {
-        Err(ApiError::QuotaExceeded)
-    } else {
-        Err(ApiError::Unauthorized)
-    }
 }
 
 /// Streams `body` to the upload's file, verifies it, and makes it durable.
@@ -186,7 +161,7 @@ async fn commit_upload(state: &AppState, upload: &Upload) -> ApiResult<CommitOut
     )
     .fetch_optional(&mut *transaction)
     .await?
-    // The cleanup job has removed the row as an abandoned upload.
+    // The cleanup job has removed the row as an abandoned upload, or a PostgreSQL crash lost it.
     .ok_or(ApiError::RequestTimeout)?;
 
     let outcome = if stored_id == upload.media_id {

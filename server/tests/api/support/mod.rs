@@ -14,6 +14,7 @@ use sqlx::{ConnectOptions, PgPool};
 use steplight_server::{Config, MediaFiles, Server, run_cleanup};
 use tempfile::TempDir;
 use tokio_util::sync::{CancellationToken, DropGuard};
+use uuid::Uuid;
 
 use self::client::Client;
 use self::smtp::SmtpSink;
@@ -150,6 +151,10 @@ impl TestServer {
 
     pub async fn query_number(&self, sql: &'static str) -> i64 {
         sqlx::query_scalar(sql).fetch_one(&self.pool).await.unwrap()
+    }
+
+    pub fn get_media_file_path(&self, media_id: Uuid) -> PathBuf {
+        self.config.media_directory.join(media_id.to_string())
     }
 
     pub fn list_media_files(&self) -> Vec<PathBuf> {

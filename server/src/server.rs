@@ -17,6 +17,7 @@ use crate::events::{self, EventHub};
 use crate::http::listener::configure_listener;
 use crate::images::catalog::Catalog;
 use crate::media::files::MediaFiles;
+use crate::media::flush_limiter::FlushLimiter;
 use crate::media::spare_ids::SpareIds;
 use crate::router::build_router;
 use crate::state::{AppState, SharedState};
@@ -39,6 +40,7 @@ impl Server {
             keys: Keys::new(config.jwt_secret.as_bytes()).context("JWT_SECRET is invalid")?,
             mailer: Mailer::new(&config.smtp_url, config.mail_from.clone())?,
             media_files: MediaFiles::open(&config.media_directory)?,
+            flush_limiter: FlushLimiter::default(),
             spare_media_ids: SpareIds::default(),
             catalog: Catalog::load(&config.catalog_directory)?,
             pool: database::connect_and_migrate(&config).await?,

@@ -11,6 +11,7 @@ use crate::config::Limits;
 use crate::events::EventHub;
 use crate::images::catalog::Catalog;
 use crate::media::files::MediaFiles;
+use crate::media::flush_limiter::FlushLimiter;
 use crate::media::spare_ids::SpareIds;
 
 pub type SharedState = Arc<AppState>;
@@ -20,6 +21,7 @@ pub struct AppState {
     pub keys: Keys,
     pub mailer: Mailer,
     pub media_files: MediaFiles,
+    pub flush_limiter: FlushLimiter,
     pub spare_media_ids: SpareIds,
     /// `None` when `CATALOG_DIRECTORY` holds no catalog.
     pub catalog: Option<Catalog>,

@@ -2,6 +2,7 @@
 
 pub mod download;
 pub mod files;
+pub mod flush_limiter;
 mod page_cache;
 mod reader;
 pub mod remote_key;

@@ -79,7 +79,10 @@ pub async fn put_media(
 
 async fn store_upload(state: &AppState, upload: &Upload, body: Body) -> ApiResult<()> {
     let result = async {
-        write_file(state, upload, body).await?;
+        let writer = receive_file(state, upload, body).await?;
+        // Acquired after the body has ended, so that a slow client never holds a permit.
+        let _permit = state.flush_limiter.acquire_permit().await;
+        tokio::try_join!(writer.sync_file(), state.media_files.sync_directory())?;
         commit_upload(state, upload).await
     }
     .await;
@@ -98,15 +101,17 @@ async fn store_upload(state: &AppState, upload: &Upload, body: Body) -> ApiResul
     result.map(drop)
 }
 
-/// Streams `body` to the upload's file, verifies it, and makes it durable.
-async fn write_file(state: &AppState, upload: &Upload, body: Body) -> ApiResult<()> {
+/// Streams `body` to the upload's file and verifies it. The file is not durable yet.
+async fn receive_file(state: &AppState, upload: &Upload, body: Body) -> ApiResult<ChunkWriter> {
     let mut writer = ChunkWriter::create(state.media_files.get_path(upload.media_id)).await?;
     let mut chunks = body
         .into_data_stream()
         .map_err(|error| classify_body_error(&error));
     let mut hasher = Sha256::new();
     while let Some(chunk) = chunks.try_next().await? {
-        writer.start_write(chunk.clone()).await?;
+        // Early writeback during other uploads' flushes would split this file across them.
+        let allows_writeback = state.flush_limiter.is_idle();
+        writer.start_write(chunk.clone(), allows_writeback).await?;
         hasher.update(&chunk);
     }
     if writer.size_bytes() != upload.size_bytes {
@@ -115,8 +120,7 @@ async fn write_file(state: &AppState, upload: &Upload, body: Body) -> ApiResult<
     if hex::encode(hasher.finalize()) != upload.remote_key.as_str() {
         return Err(ApiError::ChecksumMismatch);
     }
-    tokio::try_join!(writer.sync_file(), state.media_files.sync_directory())?;
-    Ok(())
+    Ok(writer)
 }
 
 /// Commits the usual case, a key that is new to the account, and returns whether it applied.

@@ -32,8 +32,9 @@ impl ChunkWriter {
         self.size_bytes
     }
 
-    /// Waits for the previous write and starts this one.
-    pub async fn start_write(&mut self, chunk: Bytes) -> io::Result<()> {
+    /// Waits for the previous write and starts this one. With `allows_writeback`, a write that
+    /// crosses a multiple of `WRITEBACK_INTERVAL_BYTES` also starts the file's writeback.
+    pub async fn start_write(&mut self, chunk: Bytes, allows_writeback: bool) -> io::Result<()> {
         self.wait_for_write().await?;
         let offset = self.size_bytes;
         self.size_bytes += chunk.len() as u64;
@@ -42,7 +43,7 @@ impl ChunkWriter {
         let mut file = self.file.clone();
         self.pending_write = Some(spawn_blocking(move || {
             file.write_all(&chunk)?;
-            if last_boundary > offset {
+            if allows_writeback && last_boundary > offset {
                 start_writeback(&file, last_boundary);
             }
             Ok(())

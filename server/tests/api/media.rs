@@ -123,6 +123,18 @@ async fn concurrent_uploads_of_one_file_store_it_once(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn stalled_uploads_do_not_block_another_upload(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let client = server.sign_in(EMAIL).await;
+    let mut stalled_uploads = Vec::new();
+    for _ in 0..20 {
+        stalled_uploads.push(client.start_upload(PHOTO).await);
+    }
+
+    assert_eq!(client.put_media(RECORDING).await.status(), 204);
+}
+
+#[sqlx::test]
 async fn truncated_file_is_not_served(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let client = server.sign_in(EMAIL).await;

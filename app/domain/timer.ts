@@ -31,6 +31,27 @@ export function isTimerActive({phase}: TimerState): boolean {
   return phase.status === 'running' || phase.status === 'paused';
 }
 
+/** Decides what a request for the `requested` timer does to `current`. */
+export function chooseTimerAction(
+  current: TimerState,
+  requested: TimerConfiguration,
+  isLocked: boolean,
+): 'start' | 'keepCurrent' | 'confirmReplacement' {
+  if (!isTimerActive(current)) {
+    return 'start';
+  }
+  const {entryId} = current.configuration;
+  const isStepTimer = entryId !== null;
+  if (isStepTimer && entryId === requested.entryId) {
+    return 'keepCurrent';
+  }
+  if (isLocked) {
+    // A learner can replace another step's timer, but not the caregiver's own.
+    return isStepTimer ? 'start' : 'keepCurrent';
+  }
+  return 'confirmReplacement';
+}
+
 export function getRemainingMs(
   {configuration, phase}: TimerState,
   now: number,

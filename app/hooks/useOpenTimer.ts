@@ -5,12 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../context/DialogContext';
 import {useLock} from '../context/LockContext';
 import {useTimer} from '../context/TimerContext';
-import {isTimerActive, type TimerConfiguration} from '../domain/timer';
+import {chooseTimerAction, type TimerConfiguration} from '../domain/timer';
 
-/**
- * Returns a function that starts a timer and shows it. A step's timer that is
- * already counting is only shown, and so is the caregiver's own under the lock.
- */
+/** Returns a function that shows the timer, after applying `chooseTimerAction`. */
 export function useOpenTimer() {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -20,17 +17,8 @@ export function useOpenTimer() {
 
   return useCallback(
     async (configuration: TimerConfiguration) => {
-      const isSameStep =
-        configuration.entryId !== null &&
-        configuration.entryId === timer.configuration.entryId;
-
-      // Under the lock, a step's timer takes over from the previous step's.
-      const isNextStep =
-        isLocked && !isSameStep && timer.configuration.entryId !== null;
-
-      if (!isTimerActive(timer) || isNextStep) {
-        startTimer(configuration);
-      } else if (!isSameStep && !isLocked) {
+      const action = chooseTimerAction(timer, configuration, isLocked);
+      if (action === 'confirmReplacement') {
         const isConfirmed = await confirm({
           title: t('timer.replaceTitle'),
           message: t('timer.replaceMessage'),
@@ -39,6 +27,8 @@ export function useOpenTimer() {
         if (!isConfirmed) {
           return;
         }
+      }
+      if (action !== 'keepCurrent') {
         startTimer(configuration);
       }
       navigation.navigate('TimerPlayer');

@@ -1,6 +1,6 @@
 import type {ViewStyle} from 'react-native';
 
-import {radii} from './metrics';
+import {radii, spacing} from './metrics';
 import type {Theme} from './theme';
 
 /** The background, border and shadow that cards and tiles share. */
@@ -11,5 +11,16 @@ export function createCardSurface({colors}: Theme) {
     borderWidth: 1,
     borderColor: colors.divider,
     boxShadow: '0 1px 2px rgba(0, 0, 0, 0.06)',
+  } satisfies ViewStyle;
+}
+
+/** A card whose picture, text and action are in one row. */
+export function createRowCardSurface(theme: Theme) {
+  return {
+    ...createCardSurface(theme),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
   } satisfies ViewStyle;
 }

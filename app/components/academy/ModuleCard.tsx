@@ -7,7 +7,7 @@ import {useStyles} from '../../context/ThemeContext';
 import {estimateMinutes, type AcademyModule} from '../../domain/academy';
 import type {ModuleProgress} from '../../domain/records';
 import {spacing} from '../../styles/metrics';
-import {createCardSurface} from '../../styles/surfaces';
+import {createRowCardSurface} from '../../styles/surfaces';
 import type {Theme} from '../../styles/theme';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
@@ -78,13 +78,7 @@ export function ModuleCard({
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
-    card: {
-      ...createCardSurface(theme),
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      padding: spacing.md,
-    },
+    card: createRowCardSurface(theme),
     next: {
       borderWidth: 2,
       borderColor: theme.colors.accent,

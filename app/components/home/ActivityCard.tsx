@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useStyles} from '../../context/ThemeContext';
 import {radii, spacing, touchSizes} from '../../styles/metrics';
-import {createCardSurface} from '../../styles/surfaces';
+import {createRowCardSurface} from '../../styles/surfaces';
 import type {Theme} from '../../styles/theme';
 import {AppText} from '../AppText';
 import {Icon, type IconDefinition} from '../Icon';
@@ -57,13 +57,7 @@ export function ActivityCard({
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
-    card: {
-      ...createCardSurface(theme),
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      padding: spacing.md,
-    },
+    card: createRowCardSurface(theme),
     details: {flex: 1, gap: spacing.xs},
     action: {
       width: touchSizes.standard,

@@ -4,11 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
-import {useTapGuard} from '../../hooks/useTapGuard';
+import {usePlayButtonProps} from '../../hooks/usePlayButtonProps';
 import type {VideoPlayback} from '../../hooks/useVideoPlayback';
 import {spacing} from '../../styles/metrics';
 import {IconButton} from '../IconButton';
-import {mainActions} from './PlaybackControls';
 
 interface FullScreenControlsProps {
   playback: VideoPlayback;
@@ -21,8 +20,7 @@ export function FullScreenControls({
   onExit,
 }: FullScreenControlsProps) {
   const {t} = useTranslation();
-  const acceptTap = useTapGuard();
-  const {icon, labelKey} = mainActions[playback.status];
+  const playButtonProps = usePlayButtonProps(playback);
 
   return (
     <SafeAreaView edges={['top', 'right']} style={styles.corner}>
@@ -33,12 +31,7 @@ export function FullScreenControls({
         label={t('videos.player.exitFullScreen')}
         onPress={onExit}
       />
-      <IconButton
-        variant="filled"
-        icon={icon}
-        label={t(labelKey)}
-        onPress={() => acceptTap() && playback.togglePlaying()}
-      />
+      <IconButton variant="filled" {...playButtonProps} />
     </SafeAreaView>
   );
 }

@@ -1,12 +1,9 @@
 import {faBackwardStep} from '@fortawesome/free-solid-svg-icons/faBackwardStep';
-import {faPause} from '@fortawesome/free-solid-svg-icons/faPause';
-import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
-import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {formatClipLength} from '../../domain/duration';
-import {useTapGuard} from '../../hooks/useTapGuard';
+import {usePlayButtonProps} from '../../hooks/usePlayButtonProps';
 import type {VideoPlayback} from '../../hooks/useVideoPlayback';
 import {spacing, touchSizes} from '../../styles/metrics';
 import {AppSlider} from '../AppSlider';
@@ -14,12 +11,6 @@ import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
 import {Row} from '../Row';
-
-export const mainActions = {
-  playing: {icon: faPause, labelKey: 'videos.player.pause'},
-  paused: {icon: faPlay, labelKey: 'videos.player.play'},
-  ended: {icon: faRotateLeft, labelKey: 'videos.player.replay'},
-} as const;
 
 interface PlaybackControlsProps {
   playback: VideoPlayback;
@@ -31,9 +22,8 @@ export function PlaybackControls({
   durationSec,
 }: PlaybackControlsProps) {
   const {t} = useTranslation();
-  const acceptTap = useTapGuard();
-  const {status, positionSec, seekTo, playFrom, togglePlaying} = playback;
-  const {icon, labelKey} = mainActions[status];
+  const playButtonProps = usePlayButtonProps(playback);
+  const {positionSec, seekTo, playFrom} = playback;
 
   return (
     <>
@@ -59,13 +49,7 @@ export function PlaybackControls({
           label={t('videos.player.restart')}
           onPress={() => playFrom(0)}
         />
-        <Button
-          isLarge
-          icon={icon}
-          label={t(labelKey)}
-          onPress={() => acceptTap() && togglePlaying()}
-          style={styles.mainButton}
-        />
+        <Button isLarge {...playButtonProps} style={styles.mainButton} />
       </Row>
     </>
   );

@@ -1,19 +1,20 @@
 use uuid::Uuid;
 
 use super::remote_key::RemoteKey;
-use crate::account::lock_account;
+use crate::auth::keys::Claims;
+use crate::auth::session::check_session;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
-/// Adds `size_bytes` to the account's usage, inserts a `media` row without a key, and returns the
-/// row's id. A file that the upload will replace does not count as used.
+/// Checks the session, adds `size_bytes` to the account's usage, inserts a `media` row without a
+/// key, and returns the row's id. A file that the upload will replace does not count as used.
 ///
 /// The commit is asynchronous: waiting for its WAL flush would hold the account's lock, and so
 /// serialize the account's uploads. The commit that later sets the key flushes this one too.
 /// `spare_ids` covers a crash between the two.
 pub async fn reserve_media(
     state: &AppState,
-    account_id: Uuid,
+    claims: &Claims,
     remote_key: &RemoteKey,
     size_bytes: u64,
 ) -> ApiResult<Uuid> {
@@ -26,6 +27,8 @@ pub async fn reserve_media(
                    UPDATE accounts SET used_bytes = used_bytes + $3
                    WHERE id = $2
                      AND EXISTS (SELECT FROM spare)
+                     AND EXISTS (SELECT FROM sessions
+                                 WHERE id = $6 AND account_id = $2 AND expires_at > now())
                      AND used_bytes + $3 <= $5::bigint + coalesce(
                          (SELECT size_bytes FROM media WHERE account_id = $2 AND remote_key = $4), 0)
                    RETURNING id
@@ -36,10 +39,11 @@ pub async fn reserve_media(
                       EXISTS (SELECT FROM account) AS "is_reserved!"
                FROM set_config('synchronous_commit', 'off', true)"#,
             media_id,
-            account_id,
+            claims.account_id,
             size_bytes.cast_signed(),
             remote_key.as_str(),
             state.limits.max_account_bytes,
+            claims.session_id,
         )
         .fetch_one(&state.pool)
         .await?;
@@ -48,17 +52,10 @@ pub async fn reserve_media(
             return Ok(media_id);
         }
         if outcome.was_spare {
-            return Err(classify_refusal(state, account_id).await?);
+            check_session(&state.pool, claims).await?;
+            return Err(ApiError::QuotaExceeded);
         }
         // The cleanup job has discarded the whole batch.
         state.spare_media_ids.clear();
-    }
-}
-
-async fn classify_refusal(state: &AppState, account_id: Uuid) -> sqlx::Result<ApiError> {
-    if lock_account(&mut *state.pool.acquire().await?, account_id).await? {
-        Ok(ApiError::QuotaExceeded)
-    } else {
-        Ok(ApiError::Unauthorized)
     }
 }

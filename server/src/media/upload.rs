@@ -12,7 +12,8 @@ use super::removal::remove_incomplete_upload;
 use super::reservation::reserve_media;
 use super::writer::ChunkWriter;
 use crate::account::lock_account;
-use crate::auth::session::{Session, SessionErrors};
+use crate::auth::keys::Claims;
+use crate::auth::session::SessionErrors;
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::http::Binary;
 use crate::http::extract::Path;
@@ -52,7 +53,7 @@ enum CommitOutcome {
 )]
 pub async fn put_media(
     State(state): State<SharedState>,
-    session: Session,
+    claims: Claims,
     Path(remote_key): Path<RemoteKey>,
     headers: HeaderMap,
     body: Body,
@@ -66,8 +67,8 @@ pub async fn put_media(
     let tasks = state.tasks.clone();
     let task = async move {
         let upload = Upload {
-            media_id: reserve_media(&state, session.account_id, &remote_key, size_bytes).await?,
-            account_id: session.account_id,
+            media_id: reserve_media(&state, &claims, &remote_key, size_bytes).await?,
+            account_id: claims.account_id,
             remote_key,
             size_bytes,
         };

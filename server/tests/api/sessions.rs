@@ -1,4 +1,5 @@
 use jsonwebtoken::{Algorithm, EncodingKey, Header};
+use reqwest::Method;
 use serde_json::Value;
 use sqlx::PgPool;
 
@@ -16,10 +17,11 @@ fn sign_claims(claims: &Value, algorithm: Algorithm, secret: &str) -> String {
     jsonwebtoken::encode(&Header::new(algorithm), claims, &key).unwrap()
 }
 
-/// Downloads check the session in their own query, so both kinds of route are tried.
+/// Downloads and uploads check the session in their own queries, so each is tried as well.
 async fn assert_unauthorized(client: &Client<'_>) {
     assert_error(client.get("/backup/revisions").await, 401, "unauthorized").await;
     assert_error(client.get_media(PHOTO).await, 401, "unauthorized").await;
+    assert_error(client.put_media(PHOTO).await, 401, "unauthorized").await;
 }
 
 #[sqlx::test]
@@ -35,6 +37,17 @@ async fn session_expires_after_ninety_days(pool: PgPool) {
     let client = server.sign_in(EMAIL).await;
 
     server.advance_time("90 days").await;
+
+    assert_unauthorized(&client).await;
+}
+
+#[sqlx::test]
+async fn token_is_unauthorized_after_sign_out(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let client = server.sign_in(EMAIL).await;
+
+    let sign_out = client.build_request(Method::DELETE, "/auth/session");
+    sign_out.send().await.unwrap();
 
     assert_unauthorized(&client).await;
 }

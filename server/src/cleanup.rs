@@ -16,7 +16,8 @@ use crate::state::AppState;
 
 const CLEANUP_INTERVAL: Duration = Duration::from_secs(3600);
 const UNREFERENCED_MEDIA_RETENTION_DAYS: i32 = 7;
-/// An upload whose file has not grown for this long belonged to a process that has exited.
+/// An upload whose file has not grown for this long belonged to a process that has exited, or
+/// receives less than one block of `BlockWriter` in that time.
 const ABANDONED_UPLOAD_AGE: Duration = Duration::from_secs(3600);
 
 /// Runs the job at start, every hour, and when it is triggered. Never returns.

@@ -36,8 +36,14 @@ impl MediaFiles {
         std::fs::remove_file(probe_path)
     }
 
-    pub fn get_path(&self, media_id: Uuid) -> PathBuf {
+    fn get_path(&self, media_id: Uuid) -> PathBuf {
         self.directory.join(media_id.to_string())
+    }
+
+    /// Fails if the file exists.
+    pub async fn create_file(&self, media_id: Uuid) -> io::Result<File> {
+        let path = self.get_path(media_id);
+        tokio::task::spawn_blocking(|| File::create_new(path)).await?
     }
 
     /// Returns `None` if the file is missing or is not `size_bytes` long. Blocks the thread.

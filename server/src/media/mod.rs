@@ -9,5 +9,6 @@ pub mod remote_key;
 pub mod removal;
 mod reservation;
 pub mod spare_ids;
+mod syncer;
 pub mod upload;
 mod writer;

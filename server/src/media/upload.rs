@@ -1,3 +1,5 @@
+use std::sync::Arc;
+
 use axum::body::Body;
 use axum::extract::State;
 use axum::http::{HeaderMap, StatusCode};
@@ -10,7 +12,8 @@ use uuid::Uuid;
 use super::remote_key::RemoteKey;
 use super::removal::remove_incomplete_upload;
 use super::reservation::reserve_media;
-use super::writer::ChunkWriter;
+use super::syncer::FileSyncer;
+use super::writer::BlockWriter;
 use crate::account::lock_account;
 use crate::auth::keys::Claims;
 use crate::auth::session::SessionErrors;
@@ -80,10 +83,10 @@ pub async fn put_media(
 
 async fn store_upload(state: &AppState, upload: &Upload, body: Body) -> ApiResult<()> {
     let result = async {
-        let writer = receive_file(state, upload, body).await?;
+        let syncer = receive_file(state, upload, body).await?;
         // Acquired after the body has ended, so that a slow client never holds a permit.
         let _permit = state.flush_limiter.acquire_permit().await;
-        tokio::try_join!(writer.sync_file(), state.media_files.sync_directory())?;
+        tokio::try_join!(syncer.sync_file(), state.media_files.sync_directory())?;
         commit_upload(state, upload).await
     }
     .await;
@@ -103,25 +106,29 @@ async fn store_upload(state: &AppState, upload: &Upload, body: Body) -> ApiResul
 }
 
 /// Streams `body` to the upload's file and verifies it. The file is not durable yet.
-async fn receive_file(state: &AppState, upload: &Upload, body: Body) -> ApiResult<ChunkWriter> {
-    let mut writer = ChunkWriter::create(state.media_files.get_path(upload.media_id)).await?;
+async fn receive_file(state: &AppState, upload: &Upload, body: Body) -> ApiResult<FileSyncer> {
+    let file = Arc::new(state.media_files.create_file(upload.media_id).await?);
+    let mut writer = BlockWriter::new(file.clone());
+    let mut syncer = FileSyncer::new(file);
     let mut chunks = body
         .into_data_stream()
         .map_err(|error| classify_body_error(&error));
     let mut hasher = Sha256::new();
     while let Some(chunk) = chunks.try_next().await? {
-        // Early writeback during other uploads' flushes would split this file across them.
-        let allows_writeback = state.flush_limiter.is_idle();
-        writer.start_write(chunk.clone(), allows_writeback).await?;
+        writer.write_chunk(&chunk).await?;
+        // An early sync would delay the uploads that are already waiting for the disk.
+        if state.flush_limiter.is_idle() {
+            syncer.start_early_sync(writer.written_bytes()).await?;
+        }
         hasher.update(&chunk);
     }
-    if writer.size_bytes() != upload.size_bytes {
+    if writer.finish_file().await? != upload.size_bytes {
         return Err(ApiError::IncompleteBody);
     }
     if hex::encode(hasher.finalize()) != upload.remote_key.as_str() {
         return Err(ApiError::ChecksumMismatch);
     }
-    Ok(writer)
+    Ok(syncer)
 }
 
 /// Commits the usual case, a key that is new to the account, and returns whether it applied.

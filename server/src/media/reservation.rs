@@ -52,6 +52,7 @@ pub async fn reserve_media(
             return Ok(media_id);
         }
         if outcome.was_spare {
+            // The query does not say whether the session or the quota refused the upload.
             check_session(&state.pool, claims).await?;
             return Err(ApiError::QuotaExceeded);
         }

@@ -13,6 +13,7 @@ use serde_json::{Value, json};
 use sqlx::{ConnectOptions, PgPool};
 use steplight_server::{Config, MediaFiles, Server, run_cleanup};
 use tempfile::TempDir;
+use tokio::runtime::Runtime;
 use tokio_util::sync::{CancellationToken, DropGuard};
 use uuid::Uuid;
 
@@ -24,7 +25,10 @@ pub const OTHER_EMAIL: &str = "teacher@example.test";
 pub const JWT_SECRET: &str = "a-test-secret-of-at-least-32-bytes";
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(20);
 
-/// A server on a loopback port. It shuts down when dropped.
+/// A server on a loopback port. Dropping it aborts all of its tasks.
+///
+/// SQLx drops the test's database next. A task that outlived the test would keep connections open
+/// while its new ones waited for that `DROP DATABASE`, which gives up after 5 s.
 pub struct TestServer {
     pub address: SocketAddr,
     pub pool: PgPool,
@@ -32,7 +36,7 @@ pub struct TestServer {
     config: Config,
     directory: Arc<TempDir>,
     http: reqwest::Client,
-    _shutdown: DropGuard,
+    _abort_guard: DropGuard,
 }
 
 impl TestServer {
@@ -66,10 +70,16 @@ impl TestServer {
         smtp: Arc<SmtpSink>,
         directory: Arc<TempDir>,
     ) -> Self {
-        let server = Server::bind(config.clone()).await.unwrap();
+        let runtime = Runtime::new().unwrap();
+        let bind_task = runtime.spawn(Server::bind(config.clone()));
+        let server = bind_task.await.unwrap().unwrap();
         let address = server.local_address().unwrap();
-        let shutdown = CancellationToken::new();
-        tokio::spawn(server.run(shutdown.clone()));
+
+        let abort = CancellationToken::new();
+        let abort_guard = abort.clone().drop_guard();
+        runtime.spawn(server.run(CancellationToken::new()));
+        // The thread drops the runtime when it ends, and with it every task of the server.
+        std::thread::spawn(move || runtime.block_on(abort.cancelled()));
         Self {
             address,
             pool,
@@ -77,7 +87,7 @@ impl TestServer {
             config,
             directory,
             http: create_http_client(),
-            _shutdown: shutdown.drop_guard(),
+            _abort_guard: abort_guard,
         }
     }
 

@@ -74,12 +74,16 @@ impl TestServer {
         let bind_task = runtime.spawn(Server::bind(config.clone()));
         let server = bind_task.await.unwrap().unwrap();
         let address = server.local_address().unwrap();
+        let cleanup_marker_id = insert_discarded_media(&pool).await;
 
         let abort = CancellationToken::new();
         let abort_guard = abort.clone().drop_guard();
         runtime.spawn(server.run(CancellationToken::new()));
         // The thread drops the runtime when it ends, and with it every task of the server.
         std::thread::spawn(move || runtime.block_on(abort.cancelled()));
+
+        // The cleanup at start would race with a test that advances time. Its last step removes this row.
+        wait_until(async || !has_media_row(&pool, cleanup_marker_id).await).await;
         Self {
             address,
             pool,
@@ -175,6 +179,19 @@ impl TestServer {
     pub async fn wait_for_media_file_count(&self, expected_count: usize) {
         wait_until(async || self.list_media_files().len() == expected_count).await;
     }
+}
+
+async fn insert_discarded_media(pool: &PgPool) -> Uuid {
+    let sql = "INSERT INTO media (id, size_bytes) VALUES (gen_random_uuid(), 0) RETURNING id";
+    sqlx::query_scalar(sql).fetch_one(pool).await.unwrap()
+}
+
+async fn has_media_row(pool: &PgPool, media_id: Uuid) -> bool {
+    sqlx::query_scalar("SELECT EXISTS (SELECT FROM media WHERE id = $1)")
+        .bind(media_id)
+        .fetch_one(pool)
+        .await
+        .unwrap()
 }
 
 pub fn create_variables(

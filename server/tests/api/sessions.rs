@@ -1,5 +1,4 @@
 use jsonwebtoken::{Algorithm, EncodingKey, Header};
-use reqwest::Method;
 use serde_json::Value;
 use sqlx::PgPool;
 
@@ -46,8 +45,7 @@ async fn token_is_unauthorized_after_sign_out(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let client = server.sign_in(EMAIL).await;
 
-    let sign_out = client.build_request(Method::DELETE, "/auth/session");
-    sign_out.send().await.unwrap();
+    client.delete("/auth/session").await;
 
     assert_unauthorized(&client).await;
 }

@@ -74,7 +74,7 @@ impl TestServer {
         let bind_task = runtime.spawn(Server::bind(config.clone()));
         let server = bind_task.await.unwrap().unwrap();
         let address = server.local_address().unwrap();
-        let cleanup_marker_id = insert_discarded_media(&pool).await;
+        insert_discarded_media(&pool).await;
 
         let abort = CancellationToken::new();
         let abort_guard = abort.clone().drop_guard();
@@ -82,9 +82,7 @@ impl TestServer {
         // The thread drops the runtime when it ends, and with it every task of the server.
         std::thread::spawn(move || runtime.block_on(abort.cancelled()));
 
-        // The cleanup at start would race with a test that advances time. Its last step removes this row.
-        wait_until(async || !has_media_row(&pool, cleanup_marker_id).await).await;
-        Self {
+        let test_server = Self {
             address,
             pool,
             smtp,
@@ -92,7 +90,12 @@ impl TestServer {
             directory,
             http: create_http_client(),
             _abort_guard: abort_guard,
-        }
+        };
+        // The cleanup at start would race with a test that advances time.
+        // Its last step removes the discarded row that was inserted above.
+        let sql = "SELECT count(*) FROM media WHERE account_id IS NULL";
+        wait_until(async || test_server.query_number(sql).await == 0).await;
+        test_server
     }
 
     pub fn build_request(&self, method: Method, path: &str) -> RequestBuilder {
@@ -181,17 +184,9 @@ impl TestServer {
     }
 }
 
-async fn insert_discarded_media(pool: &PgPool) -> Uuid {
-    let sql = "INSERT INTO media (id, size_bytes) VALUES (gen_random_uuid(), 0) RETURNING id";
-    sqlx::query_scalar(sql).fetch_one(pool).await.unwrap()
-}
-
-async fn has_media_row(pool: &PgPool, media_id: Uuid) -> bool {
-    sqlx::query_scalar("SELECT EXISTS (SELECT FROM media WHERE id = $1)")
-        .bind(media_id)
-        .fetch_one(pool)
-        .await
-        .unwrap()
+async fn insert_discarded_media(pool: &PgPool) {
+    let sql = "INSERT INTO media (id, size_bytes) VALUES (gen_random_uuid(), 0)";
+    sqlx::query(sql).execute(pool).await.unwrap();
 }
 
 pub fn create_variables(
